@@ -1,0 +1,54 @@
+import { calculateTimerState, recordActiveCraving } from '../domain/cravings';
+import { triggerInputSchema } from '../domain/inputSchemas';
+import { requireById, updateById } from '../domain/records';
+import { parseInput } from '../domain/validation';
+import { createTimestamp } from '../utils/timestamps';
+
+/** Does nothing while another craving is active. */
+export function startCraving({ store, services }, targetId) {
+  const startedAt = createTimestamp(Date.now());
+  return store.commitChanges(({ activeCraving, targets }) => {
+    if (activeCraving) {
+      return {};
+    }
+    return {
+      activeCraving: {
+        id: services.createId(),
+        targetId: requireById(targets, targetId).id,
+        startedAt,
+        roundStartedAt: startedAt,
+        roundCount: 1,
+      },
+    };
+  });
+}
+
+/** Does nothing until the current round is complete. */
+export function startNextRound({ store }) {
+  const nowMs = Date.now();
+  return store.commitChanges(({ activeCraving }) => {
+    if (!calculateTimerState(activeCraving, nowMs).isRoundComplete) {
+      return {};
+    }
+    return {
+      activeCraving: {
+        ...activeCraving,
+        roundStartedAt: createTimestamp(nowMs),
+        roundCount: activeCraving.roundCount + 1,
+      },
+    };
+  });
+}
+
+/** `outcome` is "riddenOut" or "abandoned". logSlip records the outcome "slipped". */
+export function finishCraving({ store }, outcome) {
+  const nowMs = Date.now();
+  return store.commitChanges((state) => recordActiveCraving(state, outcome, nowMs));
+}
+
+export async function saveTriggerDetails({ store }, cravingId, input) {
+  const fields = parseInput(triggerInputSchema, input);
+  await store.commitChanges(({ cravings }) => ({
+    cravings: updateById(cravings, cravingId, fields),
+  }));
+}

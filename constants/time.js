@@ -1,0 +1,5 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+// Elapsed time, independent of calendar days and daylight saving time.
+export const FULL_DAY_MS = 24 * HOUR_MS;

@@ -1,0 +1,27 @@
+import { getDateTimeFormat } from './intlFormats';
+import { getRecordedDate } from './timestamps';
+
+const MEDIUM_DATE = { year: 'numeric', month: 'short', day: 'numeric' };
+
+// Reading and formatting the recorded fields as UTC keeps the device's time zone out of the result.
+function formatRecordedFields(dateTimeText, locale, options) {
+  const format = getDateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  return format.format(Date.parse(`${dateTimeText}Z`));
+}
+
+/** Formats the recorded date of a timestamp or of a YYYY-MM-DD date. */
+export function formatDate(timestamp, locale, options = MEDIUM_DATE) {
+  return formatRecordedFields(`${getRecordedDate(timestamp)}T00:00:00`, locale, options);
+}
+
+export function formatTime(timestamp, locale) {
+  return formatRecordedFields(timestamp.slice(0, 19), locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+  });
+}
+
+export function formatDateTime(timestamp, locale) {
+  return `${formatDate(timestamp, locale)}, ${formatTime(timestamp, locale)}`;
+}
