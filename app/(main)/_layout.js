@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { usePalette } from '../../context/PaletteContext';
+import { useLaunchResume } from '../../hooks/useLaunchResume';
+
+// Puts Home behind a screen that a link opens.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const MODAL_ROUTE_NAMES = [
+  'cravings/[cravingId]/index',
+  'slips/new',
+  'targets/[targetId]/edit',
+  'targets/new',
+];
+
+export default function MainStack() {
+  const palette = usePalette();
+  useLaunchResume();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="cravings/[cravingId]/outcome" options={{ animation: 'fade' }} />
+      {MODAL_ROUTE_NAMES.map((name) => (
+        <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+      ))}
+    </Stack>
+  );
+}

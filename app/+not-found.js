@@ -1,0 +1,5 @@
+import { MissingPage } from '../components/navigation/MissingPage';
+
+export default function NotFoundRoute() {
+  return <MissingPage />;
+}

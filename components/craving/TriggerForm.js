@@ -1,0 +1,45 @@
+import { saveTriggerDetails } from '../../actions/cravings';
+import { INTENSITY_LEVELS } from '../../constants/cravings';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useForm } from '../../hooks/useForm';
+import { navigateBack } from '../navigation/navigateBack';
+import { ChipField } from '../ui/ChipField';
+import { FormScreen } from '../ui/FormScreen';
+import { TextField } from '../ui/TextField';
+import { FeelingsField } from './FeelingsField';
+import { PlaceField } from './PlaceField';
+
+const INTENSITY_OPTIONS = INTENSITY_LEVELS.map((level) => ({ value: level, label: String(level) }));
+
+export function TriggerForm({ craving }) {
+  const dependencies = useDependencies();
+  const form = useForm(() => ({
+    place: craving.place ?? '',
+    feelings: craving.feelings,
+    intensity: craving.intensity,
+    note: craving.note ?? '',
+  }));
+  return (
+    <FormScreen
+      title="Trigger details"
+      form={form}
+      onSave={() =>
+        form.submitForm(
+          (values) => saveTriggerDetails(dependencies, craving.id, values),
+          navigateBack,
+        )
+      }
+    >
+      <PlaceField {...form.getFieldProps('place')} />
+      <FeelingsField {...form.getFieldProps('feelings')} />
+      <ChipField
+        label="How strong was it?"
+        hint="1 is mild, 5 is intense."
+        options={INTENSITY_OPTIONS}
+        isClearable
+        {...form.getFieldProps('intensity')}
+      />
+      <TextField label="Note (optional)" multiline {...form.getFieldProps('note')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { deleteTarget, editTarget } from '../../actions/targets';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useForm } from '../../hooks/useForm';
+import { formatDecimalInput } from '../../utils/decimalInput';
+import { navigateHome } from '../navigation/navigateBack';
+import { DeleteButton } from '../ui/DeleteButton';
+import { FormScreen } from '../ui/FormScreen';
+import { TargetFields } from './TargetFields';
+
+export function EditTargetForm({ target }) {
+  const dependencies = useDependencies();
+  const locale = useLocale();
+  const form = useForm(() => ({
+    name: target.name,
+    emoji: target.emoji,
+    unitPrice: formatDecimalInput(target.unitPrice, locale),
+    unitsPerDay: formatDecimalInput(target.unitsPerDay, locale),
+    currency: target.currency,
+    startAt: target.startAt,
+  }));
+
+  return (
+    <FormScreen
+      title="Edit target"
+      form={form}
+      onSave={() =>
+        form.submitForm((values) => editTarget(dependencies, target.id, values), navigateHome)
+      }
+    >
+      <TargetFields form={form} />
+      <DeleteButton
+        label="Delete target"
+        question={`Delete ${target.name}?`}
+        message="Its slips, cravings, skips and badges go with it, and this can’t be undone. To keep them, archive it instead."
+        onDelete={() => form.submitForm(() => deleteTarget(dependencies, target.id), navigateHome)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useStoredValue } from '../../context/DependenciesContext';
+import { filterByTarget } from '../../domain/records';
+import { formatTargetTitle } from '../../domain/targets';
+import { sortNewestFirst } from '../../utils/timestamps';
+import { NavigationBar } from '../navigation/NavigationBar';
+import { SlipRow } from '../slips/SlipRow';
+import { Button } from '../ui/Button';
+import { GroupHeading } from '../ui/GroupHeading';
+import { RoundButton } from '../ui/RoundButton';
+import { Screen, ScreenFooter } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenList';
+import { StyledText } from '../ui/StyledText';
+import { TargetOptions } from './TargetOptions';
+import { TargetSummary } from './TargetSummary';
+
+export function TargetDetail({ target }) {
+  const slips = sortNewestFirst(filterByTarget(useStoredValue('slips'), target.id), 'at');
+  return (
+    <Screen>
+      <NavigationBar title={formatTargetTitle(target)}>
+        <RoundButton
+          label="Edit target"
+          icon={Pencil}
+          onPress={() => router.navigate(`/targets/${target.id}/edit`)}
+        />
+      </NavigationBar>
+      <ScreenList
+        data={slips}
+        renderItem={({ item }) => <SlipRow slip={item} />}
+        header={
+          <>
+            <TargetSummary target={target} />
+            <TargetOptions target={target} />
+            <GroupHeading>Slips</GroupHeading>
+            {slips.length === 0 && (
+              <StyledText color="muted">
+                No slips logged. If one happens, your progress stays.
+              </StyledText>
+            )}
+          </>
+        }
+      />
+      <ScreenFooter hasDivider>
+        <Button
+          label="Log slip"
+          variant="secondary"
+          onPress={() => router.navigate(`/slips/new?targetId=${target.id}`)}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppProviders } from '../components/startup/AppProviders';
+import { DateTimeInput } from '../services/DateTimeInput';
+import { createFakeServices, createTestDependencies } from './fakeServices';
+import { advanceTime } from './userActions';
+
+/** Renders the real routes and store over `services`, by default those of a fresh install. */
+export async function launchApp(services = createFakeServices(), initialUrl = '/') {
+  const appServices = { ...services, DateTimeInput };
+  await renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={appServices}>{children}</AppProviders>,
+  });
+  await advanceTime(0);
+  return services;
+}
+
+/** Launches the app with `buildState(stateOverrides)` stored, and returns its services. */
+export async function renderApp(stateOverrides, initialUrl) {
+  const { services } = await createTestDependencies(stateOverrides);
+  return launchApp(services, initialUrl);
+}
+
+export async function restartApp(services) {
+  await screen.unmount();
+  await launchApp(services);
+}
