@@ -7,9 +7,13 @@ SplashScreen.preventAutoHideAsync();
 
 const routeContext = require.context('./app', true, /\.js$/);
 
-export function App({ services }) {
+/**
+ * `dependencies` is `{ store, services }`. The entry point creates it once per process: Android can
+ * remount App while earlier actions are still running, and two stores would overwrite each other.
+ */
+export function App({ dependencies }) {
   return (
-    <AppProviders services={services}>
+    <AppProviders dependencies={dependencies}>
       <ExpoRoot context={routeContext} />
     </AppProviders>
   );

@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { createDeviceServices } from './services/deviceServices';
+import { createStore } from './storage/store';
 
 const services = createDeviceServices();
+const dependencies = { store: createStore(services.keyValueStore), services };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App dependencies={dependencies} />);

@@ -1,7 +1,7 @@
 import { recordActiveCraving } from '../domain/cravings';
 import { slipInputSchema } from '../domain/inputSchemas';
 import { requireById } from '../domain/records';
-import { assertNotInFuture, resolveSlipTime } from '../domain/timeRules';
+import { assertNotInFuture, resolveRecordTime } from '../domain/timeRules';
 import { parseInput } from '../domain/validation';
 
 /**
@@ -15,7 +15,7 @@ export async function logSlip({ store, services }, input, cravingId = null) {
   const slipId = services.createId();
   await store.commitChanges((state) => {
     const target = requireById(state.targets, fields.targetId);
-    const at = resolveSlipTime(fields.at, target, services.getLocale());
+    const at = resolveRecordTime('at', fields.at, target, services.getLocale());
     const endsCraving = state.activeCraving?.id === cravingId;
     const slip = { id: slipId, ...fields, at, cravingId: endsCraving ? cravingId : null };
     const slips = [...state.slips, slip];

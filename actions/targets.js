@@ -4,6 +4,7 @@ import { removeById, removeByTarget, requireById, updateById } from '../domain/r
 import { assertNotInFuture, assertStartPrecedesSlips } from '../domain/timeRules';
 import { parseInput } from '../domain/validation';
 import { createTimestamp } from '../utils/timestamps';
+import { commitPhotoChanges } from './photoFiles';
 
 export async function addTarget({ store, services }, input) {
   const nowMs = Date.now();
@@ -42,8 +43,8 @@ export function setTargetArchived({ store }, targetId, archived) {
   }));
 }
 
-export function deleteTarget({ store }, targetId) {
-  return store.commitChanges((state) => {
+export function deleteTarget(dependencies, targetId) {
+  return commitPhotoChanges(dependencies, (state) => {
     const changes = {
       targets: removeById(state.targets, targetId),
       slips: removeByTarget(state.slips, targetId),
@@ -53,6 +54,9 @@ export function deleteTarget({ store }, targetId) {
     };
     if (state.activeCraving?.targetId === targetId) {
       changes.activeCraving = null;
+    }
+    if (state.photoDraft?.values.targetId === targetId) {
+      changes.photoDraft = null;
     }
     if (state.settings.widgetTargetId === targetId) {
       changes.settings = { ...state.settings, widgetTargetId: null };

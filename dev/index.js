@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { createStore } from '../storage/store';
 
 // Each branch loads its own modules, because the other platform's modules throw on import.
 async function createServices() {
@@ -11,14 +12,17 @@ async function createServices() {
   return require('../services/deviceServices').createDeviceServices();
 }
 
-const servicesPromise = createServices();
+const dependenciesPromise = createServices().then((services) => ({
+  store: createStore(services.keyValueStore),
+  services,
+}));
 
 function DevelopmentApp() {
-  const [services, setServices] = useState(null);
+  const [dependencies, setDependencies] = useState(null);
   useEffect(() => {
-    servicesPromise.then(setServices);
+    dependenciesPromise.then(setDependencies);
   }, []);
-  return services && <App services={services} />;
+  return dependencies && <App dependencies={dependencies} />;
 }
 
 registerRootComponent(DevelopmentApp);

@@ -5,13 +5,14 @@ import {
   ROUND_DURATION_SEC,
 } from '../constants/cravings';
 import { SECOND_MS } from '../constants/time';
+import { clampNumber } from '../utils/clampNumber';
 import { findById } from './records';
 import { getActiveTargets } from './targets';
 
 /** Derives the timer from the stored start, so that it continues across backgrounding and restarts. */
 export function calculateTimerState(activeCraving, nowMs) {
   const sinceRoundStartMs = nowMs - Date.parse(activeCraving.roundStartedAt);
-  const elapsedMs = Math.min(Math.max(0, sinceRoundStartMs), ROUND_DURATION_MS);
+  const elapsedMs = clampNumber(sinceRoundStartMs, 0, ROUND_DURATION_MS);
   const isRoundComplete = elapsedMs === ROUND_DURATION_MS;
   return {
     elapsedMs,

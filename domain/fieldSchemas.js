@@ -1,6 +1,7 @@
 import createEmojiRegex from 'emoji-regex';
 import * as v from 'valibot';
 import { FEELING_LABELS, INTENSITY_LEVELS } from '../constants/cravings';
+import { PHOTO_DIRECTORY } from '../constants/files';
 import {
   MAX_CAPTION_LENGTH,
   MAX_DECIMAL_COUNT,
@@ -86,6 +87,11 @@ export const timestampSchema = v.pipe(
   v.check(hasExistingDate),
 );
 export const currencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
+
+export const photoPathSchema = v.pipe(
+  v.string('Add a photo first.'),
+  v.regex(new RegExp(`^${PHOTO_DIRECTORY}/[\\w-]{1,64}\\.jpg$`)),
+);
 
 export const nameSchema = v.pipe(createTextSchema(MAX_NAME_LENGTH), v.nonEmpty('Enter a name.'));
 export const emojiSchema = v.pipe(

@@ -1,13 +1,17 @@
 import * as v from 'valibot';
 import {
+  captionSchema,
   createDecimalInputSchema,
   currencySchema,
+  dateSchema,
   emojiSchema,
   feelingsSchema,
   idSchema,
   intensitySchema,
+  labelSchema,
   nameSchema,
   noteSchema,
+  photoPathSchema,
   placeSchema,
   priceSchema,
   timestampSchema,
@@ -34,4 +38,22 @@ export const triggerInputSchema = v.object({
   feelings: feelingsSchema,
   intensity: intensitySchema,
   note: noteSchema,
+});
+
+export const skipInputSchema = v.object({
+  targetId: idSchema,
+  at: timestampSchema,
+  amount: createDecimalInputSchema(priceSchema),
+  photoPath: v.nullable(photoPathSchema),
+});
+
+export const reasonCardInputSchema = v.object({
+  photoPath: photoPathSchema,
+  caption: captionSchema,
+});
+
+export const progressPhotoInputSchema = v.object({
+  photoPath: photoPathSchema,
+  takenAt: dateSchema,
+  label: labelSchema,
 });

@@ -1,6 +1,6 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { formatDateTime } from '../utils/dateText';
-import { sortNewestFirst } from '../utils/timestamps';
+import { getLocalDate, sortNewestFirst } from '../utils/timestamps';
 import { filterByTarget } from './records';
 import { InputError } from './validation';
 
@@ -8,6 +8,12 @@ import { InputError } from './validation';
 export function assertNotInFuture(fieldName, timestamp, nowMs) {
   if (Date.parse(timestamp) > nowMs) {
     throw new InputError({ [fieldName]: 'Pick a time that isn’t in the future.' });
+  }
+}
+
+export function assertDateNotInFuture(fieldName, date, nowMs) {
+  if (date > getLocalDate(nowMs)) {
+    throw new InputError({ [fieldName]: 'Pick a date that isn’t in the future.' });
   }
 }
 
@@ -22,17 +28,29 @@ export function assertStartPrecedesSlips(target, slips, locale) {
 }
 
 /**
- * Returns the time to store for a slip. Pickers drop seconds, so a time in the start's own minute
- * becomes startAt; an earlier one throws an InputError.
+ * Returns the time to store for a slip or skip. Pickers drop seconds, so a time in the start's own
+ * minute becomes startAt; an earlier one throws an InputError for `fieldName`.
  */
-export function resolveSlipTime(timestamp, target, locale) {
+export function resolveRecordTime(fieldName, timestamp, target, locale) {
   const slipMs = Date.parse(timestamp);
   const startMs = Date.parse(target.startAt);
   if (slipMs < startOfMinute(startMs).getTime()) {
     const startTime = formatDateTime(target.startAt, locale);
     throw new InputError({
-      at: `${target.name} started on ${startTime}. A slip can’t be earlier than that.`,
+      [fieldName]: `${target.name} started on ${startTime}, so it can’t have anything from before then.`,
     });
   }
   return slipMs < startMs ? target.startAt : timestamp;
+}
+
+/** Returns the time to store for an edited slip or skip, checking only what the user changed. */
+export function resolveEditedTime({ storedRecord, timestamp, target, nowMs, locale }) {
+  if (timestamp !== storedRecord.at) {
+    assertNotInFuture('at', timestamp, nowMs);
+    return resolveRecordTime('at', timestamp, target, locale);
+  }
+  if (target.id !== storedRecord.targetId) {
+    return resolveRecordTime('targetId', timestamp, target, locale);
+  }
+  return timestamp;
 }

@@ -6,16 +6,19 @@ export function useAsyncTask() {
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState(null);
 
-  async function runTask(task) {
+  function runTask(task) {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
     setIsRunning(true);
     setError(null);
-    await task().catch(setError);
-    isRunningRef.current = false;
-    setIsRunning(false);
+    task()
+      .catch(setError)
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
   }
 
   return { runTask, isRunning, error, clearError: () => setError(null) };

@@ -2,10 +2,13 @@ import { useRef, useState } from 'react';
 import { useAsyncTask } from './useAsyncTask';
 import { useExitGuard } from './useExitGuard';
 
-/** Holds a form's values and errors, and guards unsaved changes. Actions do the validation. */
-export function useForm(createInitialValues) {
+/**
+ * Holds a form's values and errors, and guards unsaved changes. Actions do the validation.
+ * `restoredValues` are optional unsaved changes to start from.
+ */
+export function useForm(createInitialValues, restoredValues) {
   const [initialValues] = useState(createInitialValues);
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState(restoredValues ?? initialValues);
   const [submittedValues, setSubmittedValues] = useState(initialValues);
   const isCompleteRef = useRef(false);
   const { runTask, isRunning, error } = useAsyncTask();

@@ -113,6 +113,21 @@ export function buildSkip(overrides) {
   };
 }
 
+export function buildReasonCards(count, overrides) {
+  return Array.from({ length: count }, (_, order) => ({
+    id: `card-${order}`,
+    photoPath: `photos/card-${order}.jpg`,
+    caption: `Caption ${order}`,
+    order,
+    ...overrides,
+  }));
+}
+
+export function buildProgressPhoto(overrides) {
+  const id = createRecordId('progress');
+  return { id, photoPath: `photos/${id}.jpg`, takenAt: '2027-01-01', label: null, ...overrides };
+}
+
 export function buildBadge(overrides) {
   return {
     id: createRecordId('badge'),

@@ -2,15 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../components/startup/AppProviders';
 import { DateTimeInput } from '../services/DateTimeInput';
+import { createStore } from '../storage/store';
 import { createFakeServices, createTestDependencies } from './fakeServices';
 import { advanceTime } from './userActions';
 
 /** Renders the real routes and store over `services`, by default those of a fresh install. */
 export async function launchApp(services = createFakeServices(), initialUrl = '/') {
-  const appServices = { ...services, DateTimeInput };
+  const dependencies = {
+    store: createStore(services.keyValueStore),
+    services: { ...services, DateTimeInput },
+  };
   await renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders services={appServices}>{children}</AppProviders>,
+    wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
   });
   await advanceTime(0);
   return services;

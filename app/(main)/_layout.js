@@ -7,6 +7,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 const MODAL_ROUTE_NAMES = [
   'cravings/[cravingId]/index',
+  'progress/[photoId]',
+  'progress/new',
+  'reasons/[cardId]',
+  'reasons/new',
+  'skips/[skipId]/index',
+  'skips/[skipId]/saved',
+  'skips/new',
   'slips/new',
   'targets/[targetId]/edit',
   'targets/new',

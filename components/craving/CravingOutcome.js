@@ -7,8 +7,8 @@ import { countRiddenOutCravings } from '../../domain/cravings';
 import { formatCount } from '../../utils/numberText';
 import { navigateBack } from '../navigation/navigateBack';
 import { Button } from '../ui/Button';
-import { Celebration } from '../ui/Celebration';
-import { IconDisc, MessagePanel } from '../ui/MessagePanel';
+import { CelebrationPanel } from '../ui/CelebrationPanel';
+import { MessagePanel } from '../ui/MessagePanel';
 import { Screen, ScreenBody, ScreenFooter } from '../ui/Screen';
 
 const OUTCOME_PANELS = {
@@ -27,16 +27,11 @@ const OUTCOME_PANELS = {
 
 function RiddenOutPanel({ targetId }) {
   const riddenOutCount = countRiddenOutCravings(useStoredValue('cravings'), targetId);
-  const title = 'You rode it out';
   return (
-    <MessagePanel
-      title={title}
+    <CelebrationPanel
+      icon={Waves}
+      title="You rode it out"
       message={`That’s ${formatCount(riddenOutCount, 'craving')} ridden out so far.`}
-      illustration={
-        <Celebration announcement={title} radius={130}>
-          <IconDisc icon={Waves} size={132} isFilled />
-        </Celebration>
-      }
     />
   );
 }

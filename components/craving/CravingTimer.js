@@ -9,6 +9,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRecord } from '../../hooks/useRecord';
 import { useSettings } from '../../hooks/useSettings';
 import { NavigationBar } from '../navigation/NavigationBar';
+import { ReasonCarousel } from '../reasons/ReasonCarousel';
 import { SaveErrorText } from '../ui/ErrorText';
 import { RoundButton } from '../ui/RoundButton';
 import { ScreenBody } from '../ui/Screen';
@@ -43,6 +44,7 @@ export function CravingTimer({ activeCraving }) {
         {saveError && <SaveErrorText />}
         <BreathingRing activeCraving={activeCraving} remainingSec={remainingSec} />
         <BreathingPrompt breathPhase={breathPhase} isRoundComplete={isRoundComplete} />
+        <ReasonCarousel />
         <StyledText variant="caption" color="muted" isCentered style={styles.safetyNote}>
           Shaky or sweaty, or have diabetes?{'\n'}Don’t wait out low blood sugar. Treat it.
         </StyledText>

@@ -1,15 +1,12 @@
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BadgeAwardsProvider } from '../../context/BadgeAwardsContext';
 import { DependenciesContext } from '../../context/DependenciesContext';
 import { LocaleProvider } from '../../context/LocaleContext';
 import { PaletteProvider } from '../../context/PaletteContext';
-import { createStore } from '../../storage/store';
 import { StartupGate } from './StartupGate';
 
-export function AppProviders({ services, children }) {
-  const [dependencies] = useState(() => ({ store: createStore(services.keyValueStore), services }));
+export function AppProviders({ dependencies, children }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

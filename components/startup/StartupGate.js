@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { deleteOrphanedFiles } from '../../actions/startup';
 import { useDependencies, useStoreStatus } from '../../context/DependenciesContext';
 import { FONT_ASSETS } from '../../design/textStyles';
 import { UnreadableDataScreen } from './UnreadableDataScreen';
@@ -15,6 +16,13 @@ export function StartupGate({ children }) {
   useEffect(() => {
     dependencies.store.loadState();
   }, [dependencies]);
+
+  useEffect(() => {
+    if (status === 'ready') {
+      // The next launch repeats a failed cleanup.
+      deleteOrphanedFiles(dependencies).catch(() => {});
+    }
+  }, [dependencies, status]);
 
   useEffect(() => {
     if (!isLoading) {

@@ -5,8 +5,11 @@ import { filterByTarget } from '../../domain/records';
 import { formatTargetTitle } from '../../domain/targets';
 import { sortNewestFirst } from '../../utils/timestamps';
 import { NavigationBar } from '../navigation/NavigationBar';
+import { AddSkipButton } from '../skips/AddSkipButton';
+import { SkipList } from '../skips/SkipList';
 import { SlipRow } from '../slips/SlipRow';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { GroupHeading } from '../ui/GroupHeading';
 import { RoundButton } from '../ui/RoundButton';
 import { Screen, ScreenFooter } from '../ui/Screen';
@@ -33,6 +36,7 @@ export function TargetDetail({ target }) {
           <>
             <TargetSummary target={target} />
             <TargetOptions target={target} />
+            <SkipList target={target} />
             <GroupHeading>Slips</GroupHeading>
             {slips.length === 0 && (
               <StyledText color="muted">
@@ -43,11 +47,14 @@ export function TargetDetail({ target }) {
         }
       />
       <ScreenFooter hasDivider>
-        <Button
-          label="Log slip"
-          variant="secondary"
-          onPress={() => router.navigate(`/slips/new?targetId=${target.id}`)}
-        />
+        <ButtonRow>
+          <Button
+            label="Log slip"
+            variant="secondary"
+            onPress={() => router.navigate(`/slips/new?targetId=${target.id}`)}
+          />
+          <AddSkipButton targetId={target.id} />
+        </ButtonRow>
       </ScreenFooter>
     </Screen>
   );

@@ -4,10 +4,12 @@ import { usePalette } from '../../context/PaletteContext';
 import { RADII, SPACING } from '../../design/metrics';
 import { StyledText } from './StyledText';
 
-export function Card({ title, isTinted, style, children }) {
+export function Card({ title, isTinted, isUnpadded, style, children }) {
   const palette = usePalette();
   return (
-    <View style={[styles.card, { backgroundColor: palette.card }, style]}>
+    <View
+      style={[styles.card, !isUnpadded && styles.padded, { backgroundColor: palette.card }, style]}
+    >
       {isTinted && (
         <LinearGradient
           colors={[palette.tint, palette.card]}
@@ -27,6 +29,7 @@ export function Card({ title, isTinted, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.xl, borderRadius: RADII.card, overflow: 'hidden' },
+  card: { borderRadius: RADII.card, overflow: 'hidden' },
+  padded: { gap: SPACING.md, padding: SPACING.xl },
   gradient: { position: 'absolute', inset: 0 },
 });

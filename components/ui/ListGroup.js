@@ -8,7 +8,7 @@ export function ListGroup({ children }) {
   const palette = usePalette();
   const dividerStyle = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.divider };
   return (
-    <Card style={styles.card}>
+    <Card isUnpadded>
       {Children.toArray(children).map((row, index) => (
         <View key={row.key} style={index > 0 && dividerStyle}>
           {row}
@@ -17,7 +17,3 @@ export function ListGroup({ children }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
-});

@@ -17,10 +17,10 @@ function KeyboardSafeArea({ children }) {
 }
 
 /** A Screen that measures its own insets, as a modal must, and stays clear of the keyboard. */
-export function ModalScreen({ children }) {
+export function ModalScreen({ isTinted, children }) {
   return (
     <SafeAreaProvider>
-      <Screen>
+      <Screen isTinted={isTinted}>
         <KeyboardSafeArea>{children}</KeyboardSafeArea>
       </Screen>
     </SafeAreaProvider>

@@ -1,5 +1,5 @@
 import { FULL_DAY_MS } from '../../constants/time';
-import { createTimestamp } from '../../utils/timestamps';
+import { createTimestamp, getRecordedDate } from '../../utils/timestamps';
 import { createRandom } from './random';
 import { createRandomCraving } from './randomCraving';
 
@@ -23,6 +23,19 @@ const SLIPS = [
   { targetId: 'chocolate', ageDays: 22.3, note: null },
   { targetId: 'chocolate', ageDays: 3.92, note: 'Finished the holiday box' },
 ];
+const SKIPS = [
+  { targetId: 'soda', ageDays: 19.3, amount: 2.5, photoPath: null },
+  { targetId: 'soda', ageDays: 8.4, amount: 4, photoPath: 'photos/soda.jpg' },
+  { targetId: 'soda', ageDays: 2.3, amount: 6.5, photoPath: 'photos/tea.jpg' },
+];
+const REASON_CARDS = [
+  { id: 'hike', photoPath: 'photos/hike.jpg', caption: 'Keep up on the summer hike', order: 0 },
+  { id: 'coast', photoPath: 'photos/coast.jpg', caption: 'A week by the sea', order: 1 },
+];
+const PROGRESS_PHOTOS = [
+  { id: 'first', photoPath: 'photos/first.jpg', ageDays: 96, label: 'Day one' },
+  { id: 'latest', photoPath: 'photos/latest.jpg', ageDays: 6, label: 'Three months in' },
+];
 const CRAVINGS_PER_DAY = 0.7;
 
 export function createDemoRecords(nowMs) {
@@ -43,6 +56,14 @@ export function createDemoRecords(nowMs) {
     });
   }
 
+  function createDatedRecords(idPrefix, templates) {
+    return templates.map(({ ageDays, ...fields }, index) => ({
+      id: `${idPrefix}-${index}`,
+      ...fields,
+      at: createPastTimestamp(ageDays),
+    }));
+  }
+
   return {
     settings: { disclaimerAcceptedAt: createPastTimestamp(TARGETS[0].ageDays) },
     targets: TARGETS.map(({ ageDays, ...target }) => ({
@@ -52,10 +73,12 @@ export function createDemoRecords(nowMs) {
       archived: false,
       createdAt: createPastTimestamp(ageDays),
     })),
-    slips: SLIPS.map(({ ageDays, ...slip }, index) => ({
-      id: `slip-${index}`,
-      ...slip,
-      at: createPastTimestamp(ageDays),
+    slips: createDatedRecords('slip', SLIPS),
+    skips: createDatedRecords('skip', SKIPS),
+    reasonCards: REASON_CARDS,
+    progressPhotos: PROGRESS_PHOTOS.map(({ ageDays, ...photo }) => ({
+      ...photo,
+      takenAt: getRecordedDate(createPastTimestamp(ageDays)),
     })),
     cravings: TARGETS.flatMap(createCravings),
   };

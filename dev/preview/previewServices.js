@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
+import { images } from '../../services/images';
 import { getLocale } from '../../services/locale';
+import { createPreviewFileStore } from './fileStore';
 import { createPreviewKeyValueStore } from './keyValueStore';
+import { previewPhotoPicker } from './photoPicker';
 import { PreviewDateTimeInput } from './PreviewDateTimeInput';
 import { seedPreview } from './seedPreview';
 
@@ -9,6 +12,11 @@ function ignoreCall() {}
 export async function createPreviewServices() {
   const services = {
     keyValueStore: createPreviewKeyValueStore(),
+    documentFiles: await createPreviewFileStore('sugartide-documents'),
+    cacheFiles: await createPreviewFileStore('sugartide-cache'),
+    images,
+    photoPicker: previewPhotoPicker,
+    openSystemSettings: ignoreCall,
     createId: randomUUID,
     getLocale,
     applyAppearance: ignoreCall,

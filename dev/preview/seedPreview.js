@@ -1,6 +1,7 @@
 import { awardBadges } from '../../actions/badges';
 import { EMPTY_STATE } from '../../domain/emptyState';
 import { createStore } from '../../storage/store';
+import { drawDemoPictures } from '../demo/demoPictures';
 import { createDemoRecords } from '../demo/demoRecords';
 
 /** Fills in the fields that a seed may omit. */
@@ -25,6 +26,9 @@ export async function seedPreview(services) {
   if (globalThis.previewSeed) {
     await store.commitChanges(() => completeSeed(globalThis.previewSeed));
     return;
+  }
+  for (const [photoPath, dataUrl] of Object.entries(drawDemoPictures())) {
+    await services.documentFiles.copyFile(dataUrl, photoPath);
   }
   await store.commitChanges(() => completeSeed(createDemoRecords(Date.now())));
   await awardBadges({ store, services });

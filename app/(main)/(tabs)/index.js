@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { NewBadgesCard } from '../../../components/badges/NewBadgesCard';
 import { HomeTitle } from '../../../components/home/HomeTitle';
+import { AddSkipButton } from '../../../components/skips/AddSkipButton';
 import { NoTargetsPanel } from '../../../components/targets/NoTargetsPanel';
 import { TargetCard } from '../../../components/targets/TargetCard';
 import { Button } from '../../../components/ui/Button';
@@ -34,6 +35,7 @@ export default function HomeRoute() {
       </ScreenBody>
       {activeTargets.length > 0 && (
         <ScreenFooter>
+          <AddSkipButton targetId={activeTargets[0].id} variant="secondary" />
           <Button
             label="Craving now"
             icon={Waves}

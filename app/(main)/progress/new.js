@@ -1,0 +1,5 @@
+import { ProgressPhotoForm } from '../../../components/progress/ProgressPhotoForm';
+
+export default function AddProgressPhotoRoute() {
+  return <ProgressPhotoForm />;
+}

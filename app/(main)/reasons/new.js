@@ -1,0 +1,5 @@
+import { ReasonCardForm } from '../../../components/reasons/ReasonCardForm';
+
+export default function AddReasonCardRoute() {
+  return <ReasonCardForm />;
+}

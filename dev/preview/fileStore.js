@@ -1,0 +1,41 @@
+import { createStore, del, entries, set } from 'idb-keyval';
+
+/** Keeps Blobs in IndexedDB. Their object URLs are preloaded, because getUri is synchronous. */
+export async function createPreviewFileStore(databaseName) {
+  const database = createStore(databaseName, 'files');
+  const files = new Map();
+
+  function registerBlob(path, blob) {
+    files.set(path, { blob, uri: URL.createObjectURL(blob) });
+  }
+
+  async function writeBlob(path, blob) {
+    await set(path, blob, database);
+    registerBlob(path, blob);
+  }
+
+  async function copyFile(sourceUri, path) {
+    await writeBlob(path, await (await fetch(sourceUri)).blob());
+  }
+
+  async function deleteFile(path) {
+    await del(path, database);
+    files.delete(path);
+  }
+
+  async function listFiles(directoryPath) {
+    return [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  for (const [path, blob] of await entries(database)) {
+    registerBlob(path, blob);
+  }
+  return {
+    getUri: (path) => files.get(path).uri,
+    hasFile: (path) => files.has(path),
+    listFiles,
+    copyFile,
+    deleteFile,
+    deleteDirectory: async (path) => Promise.all((await listFiles(path)).map(deleteFile)),
+  };
+}
