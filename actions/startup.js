@@ -1,7 +1,7 @@
-import { PHOTO_DIRECTORY } from '../constants/files';
+import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '../constants/files';
 import { deleteUnusedPhotos } from './photoFiles';
 
-/** Deletes the files that an interrupted import, deletion or restore left behind. */
+/** Deletes earlier exports, and what an interrupted import, deletion or restore left behind. */
 export async function deleteOrphanedFiles(dependencies) {
   const { store, services } = dependencies;
   const { settings, retainedKeys, photoDraft } = store.getState();
@@ -14,4 +14,5 @@ export async function deleteOrphanedFiles(dependencies) {
     await deleteUnusedPhotos(dependencies, await services.documentFiles.listFiles(PHOTO_DIRECTORY));
   }
   await services.photoPicker.clearCache();
+  await services.cacheFiles.deleteDirectory(EXPORT_DIRECTORY);
 }

@@ -1,3 +1,5 @@
+import { FULL_DAY_MS } from '../constants/time';
+
 export function getActiveTargets(targets) {
   return targets.filter((target) => !target.archived);
 }
@@ -8,4 +10,10 @@ export function getArchivedTargets(targets) {
 
 export function formatTargetTitle(target) {
   return `${target.emoji} ${target.name}`;
+}
+
+/** Returns the whole days since the earliest start of an active target, or 0 if there is none. */
+export function countDaysSinceFirstStart(targets, nowMs) {
+  const startTimes = getActiveTargets(targets).map((target) => Date.parse(target.startAt));
+  return Math.floor((nowMs - Math.min(nowMs, ...startTimes)) / FULL_DAY_MS);
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
 import { applyAppearance } from './appearance';
 import { DateTimeInput } from './DateTimeInput';
 import { createFeedback } from './feedback';
@@ -18,6 +19,7 @@ export function createDeviceServices() {
     cacheFiles,
     images,
     photoPicker: createPhotoPicker(cacheFiles),
+    shareCacheFile: (path, options) => shareAsync(cacheFiles.getUri(path), options),
     openSystemSettings: openSettings,
     createId: randomUUID,
     getLocale,

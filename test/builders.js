@@ -90,6 +90,11 @@ export function buildCravings(count, overrides) {
   return Array.from({ length: count }, () => buildCraving(overrides));
 }
 
+/** Returns a craving at each "hh:mm" time of the day before NOW_MS. */
+export function buildCravingsAt(...times) {
+  return times.map((time) => buildCraving({ startedAt: `2027-01-07T${time}:00.000-05:00` }));
+}
+
 export function buildActiveCraving({ elapsedSec = 0, ...overrides } = {}) {
   const startedAt = createTimestamp(NOW_MS - elapsedSec * 1000);
   return {

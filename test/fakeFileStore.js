@@ -9,6 +9,15 @@ export function createFakeFileStore(rootUri, files = new Map()) {
     getUri: (path) => `${rootUri}/${path}`,
     hasFile: (path) => files.has(path),
     listFiles,
+    openWriter(path) {
+      files.set(path, Buffer.alloc(0));
+      return {
+        async writeBytes(bytes) {
+          files.set(path, Buffer.concat([files.get(path), bytes]));
+        },
+        close() {},
+      };
+    },
     async copyFile(sourceUri, path) {
       files.set(path, Buffer.from(sourceUri));
     },

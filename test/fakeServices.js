@@ -23,6 +23,7 @@ export function createFakeServices(overrides) {
       getPendingUri: jest.fn(async () => null),
       clearCache: jest.fn(),
     },
+    shareCacheFile: jest.fn(),
     openSystemSettings: jest.fn(),
     ...overrides,
   };

@@ -14,7 +14,7 @@ export function formatDate(timestamp, locale, options = MEDIUM_DATE) {
   return formatRecordedFields(`${getRecordedDate(timestamp)}T00:00:00`, locale, options);
 }
 
-export function formatTime(timestamp, locale) {
+function formatTime(timestamp, locale) {
   return formatRecordedFields(timestamp.slice(0, 19), locale, {
     hour: 'numeric',
     minute: '2-digit',
@@ -24,4 +24,12 @@ export function formatTime(timestamp, locale) {
 
 export function formatDateTime(timestamp, locale) {
   return `${formatDate(timestamp, locale)}, ${formatTime(timestamp, locale)}`;
+}
+
+/** Formats an hour of the day (0 to 23) for use in an English sentence: "9 pm" or "21:00". */
+export function formatHour(hour, locale) {
+  if (locale.uses24HourClock) {
+    return `${String(hour).padStart(2, '0')}:00`;
+  }
+  return `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`;
 }

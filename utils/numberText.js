@@ -20,3 +20,7 @@ export function pluralizeNoun(count, noun) {
 export function formatCount(count, noun) {
   return `${count} ${pluralizeNoun(count, noun)}`;
 }
+
+export function formatPercent(fraction) {
+  return `${Math.round(fraction * 100)}%`;
+}

@@ -10,6 +10,11 @@ export function getRecordedDate(timestamp) {
   return timestamp.slice(0, 10);
 }
 
+/** Returns the hour (0 to 23) in the time zone where `timestamp` was recorded. */
+export function getRecordedHour(timestamp) {
+  return Number(timestamp.slice(11, 13));
+}
+
 /** Returns the calendar date (YYYY-MM-DD) of `epochMs` in the device's time zone. */
 export function getLocalDate(epochMs) {
   return getRecordedDate(createTimestamp(epochMs));

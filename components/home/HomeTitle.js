@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDate } from '../../utils/dateText';
@@ -15,6 +16,7 @@ export function HomeTitle() {
   return (
     <TabHeader title="Sugartide" subtitle={formatDate(today, locale, DATE_OPTIONS)}>
       <RoundButton label="Add target" icon={Plus} onPress={() => router.navigate('/targets/new')} />
+      <RoundButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
     </TabHeader>
   );
 }

@@ -15,3 +15,9 @@ export function SaveErrorText() {
     <ErrorText message="That didn’t save, and nothing was lost. Check that your phone has free space, then try again." />
   );
 }
+
+export function ShareErrorText() {
+  return (
+    <ErrorText message="The file couldn’t be shared. Check that your phone has free space, then try again." />
+  );
+}

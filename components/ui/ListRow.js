@@ -7,23 +7,13 @@ import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
 
 /** A tappable row. `trailing` replaces the chevron, and `children` follow the description. */
-export function ListRow({
-  icon: Icon,
-  label,
-  description,
-  isDestructive,
-  trailing,
-  children,
-  ...touchableProps
-}) {
+export function ListRow({ icon: Icon, label, description, trailing, children, ...touchableProps }) {
   const palette = usePalette();
   return (
     <Touchable style={[styles.row, { backgroundColor: palette.card }]} {...touchableProps}>
-      {Icon && <Icon size={ICON_SIZE} color={isDestructive ? palette.danger : palette.secondary} />}
+      {Icon && <Icon size={ICON_SIZE} color={palette.secondary} />}
       <Column isFlexible>
-        <StyledText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </StyledText>
+        <StyledText variant="bodyStrong">{label}</StyledText>
         {description && (
           <StyledText variant="caption" color="muted">
             {description}

@@ -18,6 +18,14 @@ export async function createPreviewFileStore(databaseName) {
     await writeBlob(path, await (await fetch(sourceUri)).blob());
   }
 
+  function openWriter(path) {
+    const parts = [];
+    return {
+      writeBytes: async (bytes) => parts.push(new Blob([bytes])),
+      close: () => writeBlob(path, new Blob(parts)),
+    };
+  }
+
   async function deleteFile(path) {
     await del(path, database);
     files.delete(path);
@@ -34,6 +42,7 @@ export async function createPreviewFileStore(databaseName) {
     getUri: (path) => files.get(path).uri,
     hasFile: (path) => files.has(path),
     listFiles,
+    openWriter,
     copyFile,
     deleteFile,
     deleteDirectory: async (path) => Promise.all((await listFiles(path)).map(deleteFile)),

@@ -9,11 +9,17 @@ import { seedPreview } from './seedPreview';
 
 function ignoreCall() {}
 
+function downloadFile(href, path) {
+  Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
+}
+
 export async function createPreviewServices() {
+  const cacheFiles = await createPreviewFileStore('sugartide-cache');
   const services = {
     keyValueStore: createPreviewKeyValueStore(),
     documentFiles: await createPreviewFileStore('sugartide-documents'),
-    cacheFiles: await createPreviewFileStore('sugartide-cache'),
+    cacheFiles,
+    shareCacheFile: async (path) => downloadFile(cacheFiles.getUri(path), path),
     images,
     photoPicker: previewPhotoPicker,
     openSystemSettings: ignoreCall,
