@@ -1,5 +1,13 @@
 const APP_ID = 'app.sugartide';
 
+// The reasons for the APIs that React Native, AsyncStorage and the Expo modules call.
+const PRIVACY_API_REASONS = {
+  NSPrivacyAccessedAPICategoryUserDefaults: 'CA92.1',
+  NSPrivacyAccessedAPICategoryFileTimestamp: 'C617.1',
+  NSPrivacyAccessedAPICategorySystemBootTime: '35F9.1',
+  NSPrivacyAccessedAPICategoryDiskSpace: 'E174.1',
+};
+
 module.exports = {
   name: 'Sugartide',
   slug: 'sugartide',
@@ -12,9 +20,21 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
+    infoPlist: { ITSAppUsesNonExemptEncryption: false, RCTAsyncStorageExcludeFromBackup: true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(PRIVACY_API_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: category,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    },
   },
   android: {
     package: APP_ID,
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -23,7 +43,8 @@ module.exports = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    'expo-localization',
+    // The text is English, so the layout stays left to right.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
@@ -38,7 +59,19 @@ module.exports = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Sugartide uses the camera for your reason cards, skipped treats and progress photos. They stay on your phone.',
+        photosPermission:
+          'Sugartide keeps a copy of the photos you choose. They stay on your phone.',
+        microphonePermission: false,
+      },
+    ],
+    ['@bacons/apple-targets', { root: './widgets' }],
     './plugins/withAsyncStorageCapacity',
+    './plugins/withReleasePermissions',
   ],
   experiments: { reactCompiler: true },
 };

@@ -12,7 +12,7 @@ const SHARE_OPTIONS_BY_EXTENSION = {
  */
 export async function writeAndShareFile(services, { name, extension }, writeContent) {
   const path = `${EXPORT_DIRECTORY}/sugartide-${name}-${getLocalDate(Date.now())}.${extension}`;
-  const fileWriter = services.cacheFiles.openWriter(path);
+  const fileWriter = await services.cacheFiles.openWriter(path);
   try {
     await writeContent(fileWriter).finally(() => fileWriter.close());
   } catch (error) {

@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App';
 import { createStore } from '../storage/store';
+import { nativeModuleStandIn } from './nativeModuleStandIn';
 
 // Each branch loads its own modules, because the other platform's modules throw on import.
 async function createServices() {
   if (Platform.OS === 'web') {
     return require('./preview/previewServices').createPreviewServices();
   }
-  return require('../services/deviceServices').createDeviceServices();
+  return require('../services/deviceServices').createDeviceServices(nativeModuleStandIn);
 }
 
 const dependenciesPromise = createServices().then((services) => ({

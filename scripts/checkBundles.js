@@ -2,14 +2,13 @@
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
-const os = require('node:os');
 const path = require('node:path');
+const { createTemporaryDirectory } = require('./temporaryDirectory');
 
 const MAX_BYTECODE_BYTE_COUNT = 4_600_000;
 const MAX_ASSET_BYTE_COUNT = 1_300_000;
 
-const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'sugartide-export-'));
-process.on('exit', () => fs.rmSync(outputDirectory, { recursive: true }));
+const outputDirectory = createTemporaryDirectory();
 
 function readJson(relativePath) {
   return JSON.parse(fs.readFileSync(path.join(outputDirectory, relativePath), 'utf8'));

@@ -1,20 +1,24 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 
-/** Returns file operations on paths relative to `rootDirectory`. */
-export function createFileStore(rootDirectory) {
+/**
+ * Returns file operations on paths relative to `rootDirectory`. The optional
+ * `prepareDirectory(directory)` must resolve before a file is written to that directory.
+ */
+export function createFileStore(rootDirectory, prepareDirectory) {
   const getFile = (path) => new File(rootDirectory, path);
 
-  function getWritableFile(path) {
+  async function prepareFile(path) {
     const file = getFile(path);
     file.parentDirectory.create({ idempotent: true, intermediates: true });
+    await prepareDirectory?.(file.parentDirectory);
     return file;
   }
 
   // Returns `{ writeBytes, close }`. On a full iOS disk a handle rejects, whereas
   // write({ append: true }) raises a native exception.
-  function openWriter(path) {
-    const file = getFile(path);
-    file.create({ intermediates: true, overwrite: true });
+  async function openWriter(path) {
+    const file = await prepareFile(path);
+    file.create({ overwrite: true });
     return file.open(FileMode.WriteOnly);
   }
 
@@ -35,7 +39,7 @@ export function createFileStore(rootDirectory) {
     hasFile: (path) => getFile(path).exists,
     listFiles,
     openWriter,
-    copyFile: (sourceUri, path) => new File(sourceUri).copy(getWritableFile(path)),
+    copyFile: async (sourceUri, path) => new File(sourceUri).copy(await prepareFile(path)),
     deleteFile: (path) => deleteIfPresent(getFile(path)),
     deleteDirectory: (path) => deleteIfPresent(new Directory(rootDirectory, path)),
   };

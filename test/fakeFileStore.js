@@ -9,7 +9,7 @@ export function createFakeFileStore(rootUri, files = new Map()) {
     getUri: (path) => `${rootUri}/${path}`,
     hasFile: (path) => files.has(path),
     listFiles,
-    openWriter(path) {
+    async openWriter(path) {
       files.set(path, Buffer.alloc(0));
       return {
         async writeBytes(bytes) {

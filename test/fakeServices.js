@@ -24,6 +24,7 @@ export function createFakeServices(overrides) {
       clearCache: jest.fn(),
     },
     shareCacheFile: jest.fn(),
+    writeWidgetSnapshot: jest.fn(),
     openSystemSettings: jest.fn(),
     ...overrides,
   };

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { renderRouter } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { AppProviders } from '../components/startup/AppProviders';
 import { DateTimeInput } from '../services/DateTimeInput';
 import { createStore } from '../storage/store';
@@ -12,8 +14,11 @@ export async function launchApp(services = createFakeServices(), initialUrl = '/
     store: createStore(services.keyValueStore),
     services: { ...services, DateTimeInput },
   };
+  // The URL arrives as on iOS and Android, not as renderRouter's path, so that the scheme is parsed.
+  getLinkingURL.mockReturnValue(initialUrl);
+  Linking.getInitialURL.mockResolvedValue(initialUrl);
   await renderRouter('./app', {
-    initialUrl,
+    initialUrl: null,
     wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
   });
   await advanceTime(0);

@@ -13,6 +13,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.requireMock('expo-linking').getLinkingURL = jest.fn();
+
 beforeEach(() => {
   jest.clearAllMocks();
 });

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { deleteOrphanedFiles } from '../../actions/startup';
+import { startWidgetSync } from '../../actions/widget';
 import { useDependencies, useStoreStatus } from '../../context/DependenciesContext';
 import { FONT_ASSETS } from '../../design/textStyles';
 import { UnreadableDataScreen } from './UnreadableDataScreen';
@@ -14,7 +15,9 @@ export function StartupGate({ children }) {
   const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
+    const stopWidgetSync = startWidgetSync(dependencies);
     dependencies.store.loadState();
+    return stopWidgetSync;
   }, [dependencies]);
 
   useEffect(() => {

@@ -18,7 +18,7 @@ export async function createPreviewFileStore(databaseName) {
     await writeBlob(path, await (await fetch(sourceUri)).blob());
   }
 
-  function openWriter(path) {
+  async function openWriter(path) {
     const parts = [];
     return {
       writeBytes: async (bytes) => parts.push(new Blob([bytes])),

@@ -22,6 +22,7 @@ export async function createPreviewServices() {
     shareCacheFile: async (path) => downloadFile(cacheFiles.getUri(path), path),
     images,
     photoPicker: previewPhotoPicker,
+    writeWidgetSnapshot: ignoreCall,
     openSystemSettings: ignoreCall,
     createId: randomUUID,
     getLocale,

@@ -4,6 +4,7 @@ import { NavigationBar } from '../../../components/navigation/NavigationBar';
 import { DeleteAllButton } from '../../../components/settings/DeleteAllButton';
 import { ExportGroup } from '../../../components/settings/ExportGroup';
 import { PreferenceGroup } from '../../../components/settings/PreferenceGroup';
+import { WidgetGroup } from '../../../components/settings/WidgetGroup';
 import { GroupHeading } from '../../../components/ui/GroupHeading';
 import { Screen, ScreenBody } from '../../../components/ui/Screen';
 import { StyledText } from '../../../components/ui/StyledText';
@@ -15,6 +16,7 @@ export default function SettingsRoute() {
       <NavigationBar title="Settings" />
       <ScreenBody>
         <PreferenceGroup />
+        <WidgetGroup />
         <ExportGroup />
         <GroupHeading>About</GroupHeading>
         <DisclaimerCard />
