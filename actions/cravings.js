@@ -1,6 +1,6 @@
 import { calculateTimerState, recordActiveCraving } from '../domain/cravings';
 import { triggerInputSchema } from '../domain/inputSchemas';
-import { requireById, updateById } from '../domain/records';
+import { removeById, requireById, updateById } from '../domain/records';
 import { parseInput } from '../domain/validation';
 import { createTimestamp } from '../utils/timestamps';
 
@@ -50,5 +50,15 @@ export async function saveTriggerDetails({ store }, cravingId, input) {
   const fields = parseInput(triggerInputSchema, input);
   await store.commitChanges(({ cravings }) => ({
     cravings: updateById(cravings, cravingId, fields),
+  }));
+}
+
+/** A slip that came from the craving stays. */
+export function deleteCraving({ store }, cravingId) {
+  return store.commitChanges(({ cravings, slips }) => ({
+    cravings: removeById(cravings, cravingId),
+    slips: slips.map((slip) =>
+      slip.cravingId === cravingId ? { ...slip, cravingId: null } : slip,
+    ),
   }));
 }

@@ -17,10 +17,8 @@ export async function addSkip(dependencies, input) {
 export async function editSkip(dependencies, skipId, input) {
   const fields = parseInput(skipInputSchema, input);
   await commitPhotoForm(dependencies, ({ targets, skips }) => {
-    const at = resolveEditedTime({
-      storedRecord: requireById(skips, skipId),
-      timestamp: fields.at,
-      target: requireById(targets, fields.targetId),
+    const at = resolveEditedTime(requireById(skips, skipId), fields, {
+      targets,
       nowMs: Date.now(),
       locale: dependencies.services.getLocale(),
     });

@@ -1,7 +1,7 @@
 import { recordActiveCraving } from '../domain/cravings';
 import { slipInputSchema } from '../domain/inputSchemas';
-import { requireById } from '../domain/records';
-import { assertNotInFuture, resolveRecordTime } from '../domain/timeRules';
+import { removeById, requireById, updateById } from '../domain/records';
+import { assertNotInFuture, resolveEditedTime, resolveRecordTime } from '../domain/timeRules';
 import { parseInput } from '../domain/validation';
 
 /**
@@ -22,4 +22,34 @@ export async function logSlip({ store, services }, input, cravingId = null) {
     return endsCraving ? { slips, ...recordActiveCraving(state, 'slipped', nowMs) } : { slips };
   });
   return slipId;
+}
+
+/** A slip that moves to another target takes its craving with it. */
+export async function editSlip({ store, services }, slipId, input) {
+  const fields = parseInput(slipInputSchema, input);
+  await store.commitChanges(({ targets, slips, cravings }) => {
+    const storedSlip = requireById(slips, slipId);
+    const at = resolveEditedTime(storedSlip, fields, {
+      targets,
+      nowMs: Date.now(),
+      locale: services.getLocale(),
+    });
+    const changes = { slips: updateById(slips, slipId, { ...fields, at }) };
+    if (storedSlip.cravingId && storedSlip.targetId !== fields.targetId) {
+      changes.cravings = updateById(cravings, storedSlip.cravingId, { targetId: fields.targetId });
+    }
+    return changes;
+  });
+}
+
+/** The slip's craving, if it has one, becomes abandoned. */
+export function deleteSlip({ store }, slipId) {
+  return store.commitChanges(({ slips, cravings }) => {
+    const { cravingId } = requireById(slips, slipId);
+    const changes = { slips: removeById(slips, slipId) };
+    if (cravingId) {
+      changes.cravings = updateById(cravings, cravingId, { outcome: 'abandoned' });
+    }
+    return changes;
+  });
 }

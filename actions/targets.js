@@ -1,5 +1,6 @@
 import { recomputeTargetBadges } from '../domain/badges';
 import { targetInputSchema } from '../domain/inputSchemas';
+import { updatePastPrices } from '../domain/prices';
 import { removeById, removeByTarget, requireById, updateById } from '../domain/records';
 import { assertNotInFuture, assertStartPrecedesSlips } from '../domain/timeRules';
 import { parseInput } from '../domain/validation';
@@ -26,7 +27,8 @@ export async function editTarget({ store, services }, targetId, input) {
   const fields = parseInput(targetInputSchema, input);
   await store.commitChanges((state) => {
     const storedTarget = requireById(state.targets, targetId);
-    const target = { ...storedTarget, ...fields };
+    const pastPrices = updatePastPrices(storedTarget, fields, input.priceScope, nowMs);
+    const target = { ...storedTarget, ...fields, pastPrices };
     const targets = updateById(state.targets, targetId, target);
     if (target.startAt === storedTarget.startAt) {
       return { targets };

@@ -3,3 +3,5 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 // Elapsed time, independent of calendar days and daylight saving time.
 export const FULL_DAY_MS = 24 * HOUR_MS;
+
+export const DAYS_PER_WEEK = 7;

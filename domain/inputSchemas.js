@@ -6,6 +6,7 @@ import {
   dateSchema,
   emojiSchema,
   feelingsSchema,
+  goalAmountSchema,
   idSchema,
   intensitySchema,
   labelSchema,
@@ -25,6 +26,11 @@ export const targetInputSchema = v.object({
   unitsPerDay: createDecimalInputSchema(unitsPerDaySchema),
   currency: currencySchema,
   startAt: timestampSchema,
+});
+
+export const goalInputSchema = v.object({
+  name: nameSchema,
+  amount: createDecimalInputSchema(goalAmountSchema),
 });
 
 export const slipInputSchema = v.object({

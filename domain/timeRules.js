@@ -1,7 +1,7 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { formatDateTime } from '../utils/dateText';
 import { getLocalDate, sortNewestFirst } from '../utils/timestamps';
-import { filterByTarget } from './records';
+import { filterByTarget, requireById } from './records';
 import { InputError } from './validation';
 
 /** Applies only to a time that the user set: a stored time may lie ahead of a wrong clock. */
@@ -44,13 +44,14 @@ export function resolveRecordTime(fieldName, timestamp, target, locale) {
 }
 
 /** Returns the time to store for an edited slip or skip, checking only what the user changed. */
-export function resolveEditedTime({ storedRecord, timestamp, target, nowMs, locale }) {
-  if (timestamp !== storedRecord.at) {
-    assertNotInFuture('at', timestamp, nowMs);
-    return resolveRecordTime('at', timestamp, target, locale);
+export function resolveEditedTime(storedRecord, { at, targetId }, { targets, nowMs, locale }) {
+  const target = requireById(targets, targetId);
+  if (at !== storedRecord.at) {
+    assertNotInFuture('at', at, nowMs);
+    return resolveRecordTime('at', at, target, locale);
   }
-  if (target.id !== storedRecord.targetId) {
-    return resolveRecordTime('targetId', timestamp, target, locale);
+  if (targetId !== storedRecord.targetId) {
+    return resolveRecordTime('targetId', at, target, locale);
   }
-  return timestamp;
+  return at;
 }

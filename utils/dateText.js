@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../constants/time';
 import { getDateTimeFormat } from './intlFormats';
 import { getRecordedDate } from './timestamps';
 
@@ -32,4 +33,13 @@ export function formatHour(hour, locale) {
     return `${String(hour).padStart(2, '0')}:00`;
   }
   return `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+/** Returns the seven weekday initials, starting at the locale's first weekday. */
+export function listWeekdayInitials(locale) {
+  const format = getDateTimeFormat(locale, { weekday: 'narrow', timeZone: 'UTC' });
+  // 1 January 2023 was a Sunday.
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    format.format(Date.UTC(2023, 0, 1 + locale.firstWeekday + index)),
+  );
 }

@@ -3,11 +3,12 @@ import {
   buildCravings,
   buildCravingsAt,
   buildSecondTarget,
+  buildSlip,
   buildTarget,
   subtractDays,
 } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
-import { pressControl } from '../../test/userActions';
+import { pressButton, pressControl } from '../../test/userActions';
 
 test('asks for 5 cravings when there are 4', async () => {
   await renderApp({ cravings: buildCravings(4) }, '/insights');
@@ -56,4 +57,47 @@ test.each([
   await pressControl('radio', optionName);
 
   expect(screen.getByText(expectedSubtitle)).toBeVisible();
+});
+
+describe('weekly trend', () => {
+  beforeEach(() =>
+    renderApp(
+      {
+        targets: [buildTarget({ startAt: subtractDays(90) }), buildSecondTarget()],
+        cravings: [
+          ...buildCravings(1, { intensity: 2 }),
+          ...buildCravings(1, { intensity: 5, targetId: 'cake' }),
+          ...buildCravings(1, { startedAt: '2027-01-03T00:00:00.000-05:00' }),
+          ...buildCravings(4, { startedAt: '2027-01-02T23:59:00.000-05:00' }),
+          ...buildCravings(6, { startedAt: '2026-11-02T12:00:00.000-05:00' }),
+        ],
+        slips: [buildSlip()],
+      },
+      '/insights',
+    ),
+  );
+
+  test('counts cravings and slips by calendar week', () => {
+    expect(
+      screen.getByLabelText(/Dec 27: 4 cravings, 0 slips\. Week of Jan 3: 3 cravings, 1 slip/),
+    ).toBeVisible();
+  });
+
+  test('averages only the cravings that have an intensity', () => {
+    expect(screen.getByLabelText(/average intensity 3\.5\.$/)).toBeVisible();
+  });
+
+  test('follows the target filter', async () => {
+    await pressControl('radio', '🍰 Cake');
+
+    expect(
+      screen.getByLabelText(/Jan 3: 1 craving, 0 slips, average intensity 5\.0/),
+    ).toBeVisible();
+  });
+
+  test('pages to earlier weeks', async () => {
+    await pressButton('Previous weeks');
+
+    expect(screen.getByLabelText(/Week of Nov 1: 6 cravings/)).toBeVisible();
+  });
 });

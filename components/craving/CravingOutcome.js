@@ -6,6 +6,7 @@ import { useStoredValue } from '../../context/DependenciesContext';
 import { countRiddenOutCravings } from '../../domain/cravings';
 import { formatCount } from '../../utils/numberText';
 import { navigateBack } from '../navigation/navigateBack';
+import { UndoSlipNotice } from '../slips/UndoSlipNotice';
 import { Button } from '../ui/Button';
 import { CelebrationPanel } from '../ui/CelebrationPanel';
 import { MessagePanel } from '../ui/MessagePanel';
@@ -37,6 +38,7 @@ function RiddenOutPanel({ targetId }) {
 }
 
 export function CravingOutcome({ craving }) {
+  const slip = useStoredValue('slips').findLast(({ cravingId }) => cravingId === craving.id);
   const isRiddenOut = craving.outcome === 'riddenOut';
   return (
     <Screen isTinted={isRiddenOut}>
@@ -48,6 +50,7 @@ export function CravingOutcome({ craving }) {
         )}
       </ScreenBody>
       <ScreenFooter>
+        {slip && <UndoSlipNotice slipId={slip.id} />}
         <Button
           label="Add trigger details"
           variant="secondary"

@@ -1,9 +1,10 @@
-import { saveTriggerDetails } from '../../actions/cravings';
+import { deleteCraving, saveTriggerDetails } from '../../actions/cravings';
 import { INTENSITY_LEVELS } from '../../constants/cravings';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useForm } from '../../hooks/useForm';
 import { navigateBack } from '../navigation/navigateBack';
 import { ChipField } from '../ui/ChipField';
+import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';
 import { TextField } from '../ui/TextField';
 import { FeelingsField } from './FeelingsField';
@@ -40,6 +41,14 @@ export function TriggerForm({ craving }) {
         {...form.getFieldProps('intensity')}
       />
       <TextField label="Note (optional)" multiline {...form.getFieldProps('note')} />
+      <DeleteButton
+        label="Delete craving"
+        question="Delete this craving?"
+        message="It leaves your counts and patterns. A slip logged with it stays."
+        onDelete={() =>
+          form.submitForm(() => deleteCraving(dependencies, craving.id), navigateBack)
+        }
+      />
     </FormScreen>
   );
 }

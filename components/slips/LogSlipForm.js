@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { logSlip } from '../../actions/slips';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -12,13 +13,21 @@ import { SlipFields } from './SlipFields';
 export function LogSlipForm({ target, cravingId }) {
   const dependencies = useDependencies();
   const form = useForm(() => ({ targetId: target.id, at: createTimestamp(Date.now()), note: '' }));
+
+  // Craving Surf continues to its outcome screen. Both destinations offer Undo.
+  function exitForm(slipId) {
+    if (cravingId) {
+      navigateBack();
+    } else {
+      router.dismissTo(`/targets/${target.id}?loggedSlipId=${slipId}`);
+    }
+  }
+
   return (
     <FormScreen
       title="Log slip"
       form={form}
-      onSave={() =>
-        form.submitForm((values) => logSlip(dependencies, values, cravingId), navigateBack)
-      }
+      onSave={() => form.submitForm((values) => logSlip(dependencies, values, cravingId), exitForm)}
     >
       <Card isTinted>
         <IconText

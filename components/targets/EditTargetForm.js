@@ -6,6 +6,7 @@ import { formatDecimalInput } from '../../utils/decimalInput';
 import { navigateHome } from '../navigation/navigateBack';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';
+import { PriceScopeField } from './PriceScopeField';
 import { TargetFields } from './TargetFields';
 
 export function EditTargetForm({ target }) {
@@ -18,7 +19,12 @@ export function EditTargetForm({ target }) {
     unitsPerDay: formatDecimalInput(target.unitsPerDay, locale),
     currency: target.currency,
     startAt: target.startAt,
+    priceScope: 'sinceStart',
   }));
+  const currencyHint =
+    form.values.currency === target.currency
+      ? null
+      : 'Amounts are not converted: the numbers stay, and only the currency changes.';
 
   return (
     <FormScreen
@@ -28,7 +34,9 @@ export function EditTargetForm({ target }) {
         form.submitForm((values) => editTarget(dependencies, target.id, values), navigateHome)
       }
     >
-      <TargetFields form={form} />
+      <TargetFields form={form} currencyHint={currencyHint}>
+        <PriceScopeField form={form} target={target} />
+      </TargetFields>
       <DeleteButton
         label="Delete target"
         question={`Delete ${target.name}?`}

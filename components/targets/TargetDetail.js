@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useStoredValue } from '../../context/DependenciesContext';
-import { filterByTarget } from '../../domain/records';
+import { filterByTarget, findById } from '../../domain/records';
 import { formatTargetTitle } from '../../domain/targets';
 import { sortNewestFirst } from '../../utils/timestamps';
+import { MonthCalendar } from '../calendar/MonthCalendar';
 import { NavigationBar } from '../navigation/NavigationBar';
 import { AddSkipButton } from '../skips/AddSkipButton';
 import { SkipList } from '../skips/SkipList';
 import { SlipRow } from '../slips/SlipRow';
+import { UndoSlipNotice } from '../slips/UndoSlipNotice';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { GroupHeading } from '../ui/GroupHeading';
@@ -18,7 +20,8 @@ import { StyledText } from '../ui/StyledText';
 import { TargetOptions } from './TargetOptions';
 import { TargetSummary } from './TargetSummary';
 
-export function TargetDetail({ target }) {
+/** `loggedSlipId` names a slip that was just logged and can be undone. */
+export function TargetDetail({ target, loggedSlipId }) {
   const slips = sortNewestFirst(filterByTarget(useStoredValue('slips'), target.id), 'at');
   return (
     <Screen>
@@ -31,10 +34,13 @@ export function TargetDetail({ target }) {
       </NavigationBar>
       <ScreenList
         data={slips}
-        renderItem={({ item }) => <SlipRow slip={item} />}
+        renderItem={({ item, index }) => (
+          <SlipRow slip={item} streakStartAt={slips[index + 1]?.at ?? target.startAt} />
+        )}
         header={
           <>
             <TargetSummary target={target} />
+            <MonthCalendar target={target} targetSlips={slips} />
             <TargetOptions target={target} />
             <SkipList target={target} />
             <GroupHeading>Slips</GroupHeading>
@@ -47,6 +53,7 @@ export function TargetDetail({ target }) {
         }
       />
       <ScreenFooter hasDivider>
+        {findById(slips, loggedSlipId) && <UndoSlipNotice slipId={loggedSlipId} />}
         <ButtonRow>
           <Button
             label="Log slip"

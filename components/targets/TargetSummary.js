@@ -2,6 +2,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useTargetProgress } from '../../hooks/useTargetProgress';
 import { formatDuration } from '../../utils/durationText';
 import { formatMoney } from '../../utils/numberText';
+import { GoalCard } from '../goals/GoalCard';
 import { GroupHeading } from '../ui/GroupHeading';
 import { MetricGrid } from '../ui/MetricGrid';
 import { StreakCounter } from './StreakCounter';
@@ -26,6 +27,9 @@ export function TargetSummary({ target }) {
           { label: 'Cravings ridden out', value: progress.riddenOutCount },
         ]}
       />
+      {target.goal && (
+        <GoalCard target={target} savedTotal={progress.savedTotal} nowMs={progress.nowMs} />
+      )}
     </>
   );
 }

@@ -1,12 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { RADII, SPACING } from '../../design/metrics';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../design/metrics';
 import { Row } from './Layout';
 import { StyledText } from './StyledText';
 
-/** Shows `{ label, value, detail }` tiles in pairs. A value too wide for half a row takes a whole one. */
+// The average width of a character in the metric text style.
+const CHARACTER_WIDTH = 14.5;
+
+/** Shows `{ label, value, detail }` tiles in two columns, or in one when a value would wrap. */
 export function MetricGrid({ metrics }) {
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const tileWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.xl - SPACING.md) / 2;
+  const maxValueLength = (tileWidth - 2 * SPACING.lg) / (CHARACTER_WIDTH * fontScale);
+  const flexBasis = metrics.every(({ value }) => String(value).length <= maxValueLength)
+    ? '40%'
+    : '100%';
   return (
     <Row isWrapping style={styles.grid}>
       {metrics.map(({ label, value, detail }) => (
@@ -15,14 +24,12 @@ export function MetricGrid({ metrics }) {
           accessible
           role="group"
           aria-label={[`${label}: ${value}`, detail].filter(Boolean).join(', ')}
-          style={[styles.tile, { backgroundColor: palette.card }]}
+          style={[styles.tile, { flexBasis, backgroundColor: palette.card }]}
         >
           <StyledText variant="metric">{value}</StyledText>
-          <View style={styles.caption}>
-            <StyledText variant="caption" color="muted">
-              {detail ? `${label}, ${detail}` : label}
-            </StyledText>
-          </View>
+          <StyledText variant="caption" color="muted">
+            {detail ? `${label}, ${detail}` : label}
+          </StyledText>
         </View>
       ))}
     </Row>
@@ -31,12 +38,5 @@ export function MetricGrid({ metrics }) {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  tile: {
-    flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
-    padding: SPACING.lg,
-    borderRadius: RADII.card,
-  },
-  caption: { maxWidth: 132 },
+  tile: { flexGrow: 1, padding: SPACING.lg, borderRadius: RADII.card },
 });

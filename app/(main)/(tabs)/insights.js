@@ -1,5 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { CravingPatterns } from '../../../components/insights/CravingPatterns';
+import { WeeklyTrendCard } from '../../../components/insights/WeeklyTrendCard';
 import { listTargetOptions } from '../../../components/targets/TargetField';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { MessagePanel } from '../../../components/ui/MessagePanel';
@@ -54,6 +55,7 @@ export default function InsightsRoute() {
             }
           />
         )}
+        <WeeklyTrendCard key={targetId} targetId={targetId} />
       </ScreenBody>
     </Screen>
   );

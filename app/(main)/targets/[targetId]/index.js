@@ -4,6 +4,11 @@ import { TargetDetail } from '../../../../components/targets/TargetDetail';
 import { useRecord } from '../../../../hooks/useRecord';
 
 export default function TargetDetailRoute() {
-  const target = useRecord('targets', useLocalSearchParams().targetId);
-  return target ? <TargetDetail target={target} /> : <MissingPage subject="target" />;
+  const { targetId, loggedSlipId } = useLocalSearchParams();
+  const target = useRecord('targets', targetId);
+  return target ? (
+    <TargetDetail target={target} loggedSlipId={loggedSlipId} />
+  ) : (
+    <MissingPage subject="target" />
+  );
 }
