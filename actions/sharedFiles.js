@@ -3,6 +3,7 @@ import { getLocalDate } from '../utils/timestamps';
 
 const SHARE_OPTIONS_BY_EXTENSION = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  jsonl: { mimeType: 'application/octet-stream', UTI: 'public.data' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { acceptDisclaimer } from '../actions/settings';
 import { DisclaimerCard } from '../components/about/DisclaimerCard';
 import { Introduction } from '../components/about/Introduction';
+import { RestoreButton } from '../components/backup/RestoreButton';
 import { Button } from '../components/ui/Button';
 import { SaveErrorText } from '../components/ui/ErrorText';
 import { Column } from '../components/ui/Layout';
@@ -27,6 +28,7 @@ export default function WelcomeRoute() {
         <Column gap="sm" style={{ marginTop: 'auto' }}>
           {error && <SaveErrorText />}
           <Button label="I understand" onPress={() => runTask(completeFirstLaunch)} />
+          <RestoreButton variant="plain" />
         </Column>
       </ScreenBody>
     </Screen>

@@ -6,6 +6,20 @@ export function listPhotoPaths({ skips, reasonCards, progressPhotos, photoDraft 
   return [...new Set(photoPaths)];
 }
 
+/** Returns `collections` with each photoPath replaced by its entry in `newPathsByPath`, if it has one. */
+export function renamePhotoPaths(collections, newPathsByPath) {
+  const renamePath = (record) => ({
+    ...record,
+    photoPath: newPathsByPath.get(record.photoPath) ?? record.photoPath,
+  });
+  return {
+    ...collections,
+    skips: collections.skips.map(renamePath),
+    reasonCards: collections.reasonCards.map(renamePath),
+    progressPhotos: collections.progressPhotos.map(renamePath),
+  };
+}
+
 export function sortReasonCards(reasonCards) {
   return [...reasonCards].sort((first, second) => first.order - second.order);
 }

@@ -8,6 +8,7 @@ import { PHOTO_DIRECTORY } from '../constants/files';
 import { applyAppearance } from './appearance';
 import { DateTimeInput } from './DateTimeInput';
 import { createFeedback } from './feedback';
+import { pickFile } from './filePicker';
 import { createFileStore } from './fileStore';
 import { images } from './images';
 import { getLocale } from './locale';
@@ -32,6 +33,7 @@ export function createDeviceServices(nativeModule) {
     cacheFiles,
     images,
     photoPicker: createPhotoPicker(cacheFiles),
+    pickFile,
     shareCacheFile: (path, options) => shareAsync(cacheFiles.getUri(path), options),
     writeWidgetSnapshot: (snapshot) =>
       nativeModule.writeWidgetSnapshot(snapshot && JSON.stringify(snapshot)),

@@ -37,7 +37,11 @@ export function createFileStore(rootDirectory, prepareDirectory) {
   return {
     getUri: (path) => getFile(path).uri,
     hasFile: (path) => getFile(path).exists,
+    getSize: (path) => getFile(path).size,
     listFiles,
+    readBase64: (path) => getFile(path).base64(),
+    writeBase64: async (path, base64) =>
+      (await prepareFile(path)).write(base64, { encoding: 'base64' }),
     openWriter,
     copyFile: async (sourceUri, path) => new File(sourceUri).copy(await prepareFile(path)),
     deleteFile: (path) => deleteIfPresent(getFile(path)),

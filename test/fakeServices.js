@@ -23,6 +23,7 @@ export function createFakeServices(overrides) {
       getPendingUri: jest.fn(async () => null),
       clearCache: jest.fn(),
     },
+    pickFile: jest.fn(async () => null),
     shareCacheFile: jest.fn(),
     writeWidgetSnapshot: jest.fn(),
     openSystemSettings: jest.fn(),

@@ -61,7 +61,9 @@ test('offers "Replace" for a file that cannot be decoded', async () => {
 
 test('loads photos from a document directory that has moved', async () => {
   const { services } = await createTestDependencies({ reasonCards: buildReasonCards(1) });
-  const documentFiles = createFakeFileStore('file:///moved', services.documentFiles.files);
+  const documentFiles = createFakeFileStore('file:///moved', {
+    files: services.documentFiles.files,
+  });
 
   await launchApp({ ...services, documentFiles }, '/photos');
 

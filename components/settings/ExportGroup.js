@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { exportCsvArchive } from '../../actions/csvExport';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { ShareErrorText } from '../ui/ErrorText';
+import { ErrorText, SHARE_ERROR_MESSAGE } from '../ui/ErrorText';
 import { GroupHeading } from '../ui/GroupHeading';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -29,7 +29,7 @@ export function ExportGroup() {
           onPress={() => router.navigate('/settings/export')}
         />
       </ListGroup>
-      {error && <ShareErrorText />}
+      {error && <ErrorText message={SHARE_ERROR_MESSAGE} />}
       <StyledText variant="caption" color="muted">
         A CSV is for spreadsheets. It is not a backup: it has no photos and can’t be restored.
       </StyledText>

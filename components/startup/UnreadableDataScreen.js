@@ -1,10 +1,13 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
+import { RestoreButton } from '../backup/RestoreButton';
+import { DeleteAllButton } from '../settings/DeleteAllButton';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { MessagePanel } from '../ui/MessagePanel';
 import { Screen, ScreenBody } from '../ui/Screen';
+import { ContinueButton } from './ContinueButton';
 
 const UNREADABLE_TEXT = {
   title: 'Your records couldn’t be read',
@@ -36,6 +39,13 @@ export function UnreadableDataScreen({ status }) {
         >
           <Button label="Try again" onPress={retryLoad} />
           {hasRetried && <ErrorText message="Your records still can’t be opened." />}
+          {status === 'unreadable' && <ContinueButton />}
+          {status !== 'unavailable' && (
+            <>
+              <RestoreButton variant="secondary" />
+              <DeleteAllButton label="Start over" />
+            </>
+          )}
         </MessagePanel>
       </ScreenBody>
     </Screen>

@@ -1,5 +1,13 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 
+function encodeBase64(blob) {
+  return new Promise((resolve) => {
+    const reader = new FileReader();
+    reader.addEventListener('load', () => resolve(reader.result.split(',')[1]));
+    reader.readAsDataURL(blob);
+  });
+}
+
 /** Keeps Blobs in IndexedDB. Their object URLs are preloaded, because getUri is synchronous. */
 export async function createPreviewFileStore(databaseName) {
   const database = createStore(databaseName, 'files');
@@ -41,7 +49,10 @@ export async function createPreviewFileStore(databaseName) {
   return {
     getUri: (path) => files.get(path).uri,
     hasFile: (path) => files.has(path),
+    getSize: (path) => files.get(path).blob.size,
     listFiles,
+    readBase64: (path) => encodeBase64(files.get(path).blob),
+    writeBase64: (path, base64) => copyFile(`data:image/jpeg;base64,${base64}`, path),
     openWriter,
     copyFile,
     deleteFile,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { images } from '../../services/images';
 import { getLocale } from '../../services/locale';
+import { pickPreviewFile } from './filePicker';
 import { createPreviewFileStore } from './fileStore';
 import { createPreviewKeyValueStore } from './keyValueStore';
 import { previewPhotoPicker } from './photoPicker';
@@ -19,6 +20,7 @@ export async function createPreviewServices() {
     keyValueStore: createPreviewKeyValueStore(),
     documentFiles: await createPreviewFileStore('sugartide-documents'),
     cacheFiles,
+    pickFile: pickPreviewFile,
     shareCacheFile: async (path) => downloadFile(cacheFiles.getUri(path), path),
     images,
     photoPicker: previewPhotoPicker,

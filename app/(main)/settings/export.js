@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { exportCsvTable } from '../../../actions/csvExport';
 import { NavigationBar } from '../../../components/navigation/NavigationBar';
-import { ShareErrorText } from '../../../components/ui/ErrorText';
+import { ErrorText, SHARE_ERROR_MESSAGE } from '../../../components/ui/ErrorText';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Screen, ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
@@ -29,7 +29,7 @@ export default function ExportTableRoute() {
       </ScreenBody>
       {error && (
         <ScreenFooter>
-          <ShareErrorText />
+          <ErrorText message={SHARE_ERROR_MESSAGE} />
         </ScreenFooter>
       )}
     </Screen>

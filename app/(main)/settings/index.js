@@ -1,6 +1,7 @@
 import { DisclaimerCard } from '../../../components/about/DisclaimerCard';
 import { PrivacyCard } from '../../../components/about/PrivacyCard';
 import { NavigationBar } from '../../../components/navigation/NavigationBar';
+import { BackupGroup } from '../../../components/settings/BackupGroup';
 import { DeleteAllButton } from '../../../components/settings/DeleteAllButton';
 import { ExportGroup } from '../../../components/settings/ExportGroup';
 import { PreferenceGroup } from '../../../components/settings/PreferenceGroup';
@@ -17,6 +18,7 @@ export default function SettingsRoute() {
       <ScreenBody>
         <PreferenceGroup />
         <WidgetGroup />
+        <BackupGroup />
         <ExportGroup />
         <GroupHeading>About</GroupHeading>
         <DisclaimerCard />
