@@ -34,3 +34,22 @@ test('the disclaimer can be accepted at 320 × 568', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Add target' })).toBeVisible();
 });
+
+test('a backup restores the records and photos after delete all', async ({ page }) => {
+  await page.goto('/settings?demo');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, /Save a backup/),
+  ]);
+  await clickButton(page, 'Delete all data');
+  await page.getByLabel('Type DELETE to confirm').fill('delete');
+  await clickButton(page, 'Delete everything');
+  await page.getByText('Welcome to Sugartide').waitFor();
+  page.on('filechooser', async (chooser) => chooser.setFiles(await download.path()));
+
+  await clickButton(page, 'Restore a backup');
+  await clickButton(page, 'Replace and restore');
+  await page.getByRole('tab', { name: 'Photos' }).click();
+
+  await expect(page.getByAltText('Reason card 1')).toHaveJSProperty('naturalWidth', 1200);
+});

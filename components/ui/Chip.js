@@ -19,6 +19,7 @@ export function Chip({ label, textVariant, isSelected, role = 'radio', onPress }
       <StyledText
         variant={textVariant ?? (isSelected ? 'bodyStrong' : 'body')}
         color={isSelected ? 'background' : 'secondary'}
+        isCentered
       >
         {label}
       </StyledText>
@@ -28,7 +29,6 @@ export function Chip({ label, textVariant, isSelected, role = 'radio', onPress }
 
 const styles = StyleSheet.create({
   chip: {
-    alignItems: 'center',
     justifyContent: 'center',
     minWidth: 50,
     maxWidth: '100%',

@@ -24,14 +24,13 @@ export function Screen({ isTab, isTinted, children }) {
   );
 }
 
-export function ScreenBody({ gap = 'md', isCentered, children }) {
+export function ScreenBody({ gap = 'md', isCentered, ...scrollViewProps }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { gap: SPACING[gap] }, isCentered && styles.centered]}
-    >
-      {children}
-    </ScrollView>
+      {...scrollViewProps}
+    />
   );
 }
 

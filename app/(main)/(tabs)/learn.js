@@ -6,7 +6,8 @@ import { TabHeader } from '../../../components/ui/TabHeader';
 export default function LearnRoute() {
   return (
     <Screen isTab>
-      <ScreenBody>
+      {/* The page has no control, so a keyboard needs the scroll view itself to take focus. */}
+      <ScreenBody tabIndex={0}>
         <TabHeader title="Learn" subtitle="What research says, and what it doesn’t." />
         <DisclaimerCard />
         <LearnTimeline />
