@@ -3,7 +3,10 @@ import { usePalette } from '../../context/PaletteContext';
 import { RADII } from '../../design/metrics';
 import { StyledText } from '../ui/StyledText';
 
-export function CalendarDay({ day: { dayOfMonth, status } }) {
+// Width and margins total slightly under a seventh, so that rounding never wraps the last column.
+export const CALENDAR_CELL_STYLE = { width: '13%', marginHorizontal: '0.6%' };
+
+export function CalendarDay({ dayOfMonth, status }) {
   const palette = usePalette();
   const isClean = status === 'clean';
   return (
@@ -27,5 +30,11 @@ export function CalendarDay({ day: { dayOfMonth, status } }) {
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'center', justifyContent: 'center', minHeight: 34, borderRadius: RADII.small },
+  day: {
+    ...CALENDAR_CELL_STYLE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 34,
+    borderRadius: RADII.small,
+  },
 });

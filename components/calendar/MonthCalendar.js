@@ -8,7 +8,7 @@ import { formatCount } from '../../utils/numberText';
 import { Card } from '../ui/Card';
 import { PageSelector } from '../ui/PageSelector';
 import { StyledText } from '../ui/StyledText';
-import { CalendarDay } from './CalendarDay';
+import { CALENDAR_CELL_STYLE, CalendarDay } from './CalendarDay';
 
 function describeSlipDays(days) {
   const slipDays = days
@@ -44,17 +44,21 @@ export function MonthCalendar({ target, targetSlips }) {
       />
       <View accessible role="img" aria-label={describeSlipDays(calendar.days)} style={styles.grid}>
         {listWeekdayInitials(locale).map((initial, index) => (
-          <StyledText key={index} variant="caption" color="muted" isCentered style={styles.cell}>
+          <StyledText
+            key={index}
+            variant="caption"
+            color="muted"
+            isCentered
+            style={CALENDAR_CELL_STYLE}
+          >
             {initial}
           </StyledText>
         ))}
         {Array.from({ length: calendar.leadingBlankCount }, (_, index) => (
-          <View key={index} style={styles.cell} />
+          <View key={index} style={CALENDAR_CELL_STYLE} />
         ))}
-        {calendar.days.map((day) => (
-          <View key={day.date} style={styles.cell}>
-            <CalendarDay day={day} />
-          </View>
+        {calendar.days.map(({ date, dayOfMonth, status }) => (
+          <CalendarDay key={date} dayOfMonth={dayOfMonth} status={status} />
         ))}
       </View>
     </Card>
@@ -62,7 +66,5 @@ export function MonthCalendar({ target, targetSlips }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
-  // Slightly under a seventh, so that rounding never wraps the last column.
-  cell: { width: '14.28%', padding: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4, marginHorizontal: -2 },
 });

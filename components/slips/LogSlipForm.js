@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { logSlip } from '../../actions/slips';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -14,20 +13,13 @@ export function LogSlipForm({ target, cravingId }) {
   const dependencies = useDependencies();
   const form = useForm(() => ({ targetId: target.id, at: createTimestamp(Date.now()), note: '' }));
 
-  // Craving Surf continues to its outcome screen. Both destinations offer Undo.
-  function exitForm(slipId) {
-    if (cravingId) {
-      navigateBack();
-    } else {
-      router.dismissTo(`/targets/${target.id}?loggedSlipId=${slipId}`);
-    }
-  }
-
   return (
     <FormScreen
       title="Log slip"
       form={form}
-      onSave={() => form.submitForm((values) => logSlip(dependencies, values, cravingId), exitForm)}
+      onSave={() =>
+        form.submitForm((values) => logSlip(dependencies, values, cravingId), navigateBack)
+      }
     >
       <Card isTinted>
         <IconText

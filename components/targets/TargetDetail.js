@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useStoredValue } from '../../context/DependenciesContext';
-import { filterByTarget, findById } from '../../domain/records';
+import { filterByTarget } from '../../domain/records';
 import { formatTargetTitle } from '../../domain/targets';
+import { useNewSlip } from '../../hooks/useNewSlip';
 import { sortNewestFirst } from '../../utils/timestamps';
 import { MonthCalendar } from '../calendar/MonthCalendar';
 import { NavigationBar } from '../navigation/NavigationBar';
@@ -20,8 +21,8 @@ import { StyledText } from '../ui/StyledText';
 import { TargetOptions } from './TargetOptions';
 import { TargetSummary } from './TargetSummary';
 
-/** `loggedSlipId` names a slip that was just logged and can be undone. */
-export function TargetDetail({ target, loggedSlipId }) {
+export function TargetDetail({ target }) {
+  const newSlip = useNewSlip(target.id);
   const slips = sortNewestFirst(filterByTarget(useStoredValue('slips'), target.id), 'at');
   return (
     <Screen>
@@ -53,7 +54,7 @@ export function TargetDetail({ target, loggedSlipId }) {
         }
       />
       <ScreenFooter hasDivider>
-        {findById(slips, loggedSlipId) && <UndoSlipNotice slipId={loggedSlipId} />}
+        {newSlip && <UndoSlipNotice key={newSlip.id} slipId={newSlip.id} />}
         <ButtonRow>
           <Button
             label="Log slip"

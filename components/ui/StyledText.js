@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { TEXT_STYLES } from '../../design/textStyles';
 
@@ -7,13 +7,10 @@ export function StyledText({ variant = 'body', color = 'text', isCentered, style
   const palette = usePalette();
   return (
     <Text
-      style={[
-        TEXT_STYLES[variant],
-        { color: palette[color] },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], { color: palette[color] }, isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_STYLES, centered: { textAlign: 'center' } });

@@ -4,11 +4,6 @@ import { TargetDetail } from '../../../../components/targets/TargetDetail';
 import { useRecord } from '../../../../hooks/useRecord';
 
 export default function TargetDetailRoute() {
-  const { targetId, loggedSlipId } = useLocalSearchParams();
-  const target = useRecord('targets', targetId);
-  return target ? (
-    <TargetDetail target={target} loggedSlipId={loggedSlipId} />
-  ) : (
-    <MissingPage subject="target" />
-  );
+  const target = useRecord('targets', useLocalSearchParams().targetId);
+  return target ? <TargetDetail target={target} /> : <MissingPage subject="target" />;
 }
