@@ -3,7 +3,7 @@
 import { commitPhotoChanges, createPhotoPath, deleteUnusedPhotos } from './photoFiles';
 
 /** `reason` is "cameraDenied", "cameraUnavailable" or "libraryUnavailable". */
-export class PhotoPickerError extends Error {
+class PhotoPickerError extends Error {
   constructor(reason, cause) {
     super(`Photo picker failed: reason=${reason}`, { cause });
     this.name = 'PhotoPickerError';

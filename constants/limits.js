@@ -7,3 +7,6 @@ export const MAX_UNITS_PER_DAY = 50;
 export const MAX_GOAL_AMOUNT = 99_999_999;
 export const MAX_DECIMAL_COUNT = 2;
 export const MAX_REASON_CARD_COUNT = 5;
+
+// The lower bound of the date pickers. It keeps every year at four digits.
+export const MIN_PICKER_YEAR = 1971;

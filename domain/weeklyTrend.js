@@ -34,14 +34,18 @@ function calculateAverageIntensity(cravings) {
   return ratedCravings.reduce((sum, { intensity }) => sum + intensity, 0) / ratedCravings.length;
 }
 
+/** The counts of a week before the first record are null, because nothing was being logged yet. */
 export function summarizeWeeks(cravings, slips, weekBoundaries) {
   const slipGroups = groupByWeek(slips, 'at', weekBoundaries);
-  return groupByWeek(cravings, 'startedAt', weekBoundaries).map((weekCravings, index) => ({
-    startDate: weekBoundaries[index],
-    cravingCount: weekCravings.length,
-    slipCount: slipGroups[index].length,
-    averageIntensity: calculateAverageIntensity(weekCravings),
-  }));
+  return groupByWeek(cravings, 'startedAt', weekBoundaries).map((weekCravings, index) => {
+    const isTracked = hasRecordsBefore(cravings, slips, weekBoundaries[index + 1]);
+    return {
+      startDate: weekBoundaries[index],
+      cravingCount: isTracked ? weekCravings.length : null,
+      slipCount: isTracked ? slipGroups[index].length : null,
+      averageIntensity: calculateAverageIntensity(weekCravings),
+    };
+  });
 }
 
 export function hasRecordsBefore(cravings, slips, date) {

@@ -24,11 +24,18 @@ function findLayoutFaults() {
     const box = element.getBoundingClientRect();
     const bounds = container.getBoundingClientRect();
     const excessWidth =
-      overflowX === 'auto' ? 0 : Math.max(bounds.left - box.left, box.right - bounds.right);
+      overflowX === 'auto'
+        ? box.width - bounds.width
+        : Math.max(bounds.left - box.left, box.right - bounds.right);
     const excessHeight =
       overflowY === 'auto' ? 0 : Math.max(bounds.top - box.top, box.bottom - bounds.bottom);
     return (
-      Math.max(excessWidth, excessHeight, element.scrollWidth - element.clientWidth) > TOLERANCE_PX
+      Math.max(
+        excessWidth,
+        excessHeight,
+        box.width - window.innerWidth,
+        element.scrollWidth - element.clientWidth,
+      ) > TOLERANCE_PX
     );
   }
 

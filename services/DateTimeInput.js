@@ -3,8 +3,11 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { ErrorText } from '../components/ui/ErrorText';
 import { PickerButton } from '../components/ui/PickerButton';
+import { MIN_PICKER_YEAR } from '../constants/limits';
 import { usePalette } from '../context/PaletteContext';
 import { MIN_TOUCH_SIZE } from '../design/metrics';
+
+const MINIMUM_DATE = new Date(MIN_PICKER_YEAR, 0);
 
 function IosDateTimeInput({ mode, label, value, onChange }) {
   const palette = usePalette();
@@ -14,6 +17,7 @@ function IosDateTimeInput({ mode, label, value, onChange }) {
       mode={mode}
       display="compact"
       value={value}
+      minimumDate={MINIMUM_DATE}
       onValueChange={(_event, date) => onChange(date)}
       themeVariant={palette.colorScheme}
       accentColor={palette.accent}
@@ -31,6 +35,7 @@ function AndroidDateTimeInput({ mode, label, value, valueText, onChange }) {
     DateTimePickerAndroid.open({
       mode: dialogMode,
       value: initialDate,
+      minimumDate: MINIMUM_DATE,
       onValueChange: (_event, date) => onSelect(date),
       onError: setError,
     });

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { Linking } from 'react-native';
 import { AppProviders } from '../components/startup/AppProviders';
 import { DateTimeInput } from '../services/DateTimeInput';
 import { createStore } from '../storage/store';
 import { createFakeServices, createTestDependencies } from './fakeServices';
 import { advanceTime } from './userActions';
+
+// Called once for each React commit of the app.
+export const renderSpy = jest.fn();
 
 /** Renders the real routes and store over `services`, by default those of a fresh install. */
 export async function launchApp(services = createFakeServices(), initialUrl = '/') {
@@ -19,7 +23,11 @@ export async function launchApp(services = createFakeServices(), initialUrl = '/
   Linking.getInitialURL.mockResolvedValue(initialUrl);
   await renderRouter('./app', {
     initialUrl: null,
-    wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={renderSpy}>
+        <AppProviders dependencies={dependencies}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   await advanceTime(0);
   return services;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 import {
   buildActiveCraving,
@@ -8,9 +9,11 @@ import {
 } from '../../test/builders';
 import { readStoredState } from '../../test/fakeServices';
 import { failStorageWrites } from '../../test/faults';
-import { renderApp, restartApp } from '../../test/renderApp';
+import { renderApp, renderSpy, restartApp } from '../../test/renderApp';
 import { performSystemBack } from '../../test/systemBack';
 import { advanceTime, pressButton, pressControl, suspendApp } from '../../test/userActions';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 // A target without due badges, so that no celebration adds haptics or announcements.
 const NEW_TARGET = buildTarget({ startAt: subtractDays(0.5) });
@@ -71,6 +74,32 @@ describe('timer', () => {
     await advanceTime(89_000);
 
     expect(screen.queryByRole('button', { name: 'Yes, it passed' })).toBeNull();
+  });
+
+  test('renders once a second', async () => {
+    await startTimer();
+    renderSpy.mockClear();
+
+    for (let elapsedMs = 0; elapsedMs < 10_000; elapsedMs += 100) {
+      await advanceTime(100);
+    }
+
+    expect(renderSpy).toHaveBeenCalledTimes(10);
+  });
+
+  test.each([
+    [89, true],
+    [90, false],
+  ])('after %d seconds keeps the screen awake: %s', async (elapsedSec, isExpectedAwake) => {
+    await renderApp({ activeCraving: buildActiveCraving({ elapsedSec }) });
+
+    expect(useKeepAwake.mock.calls.length > 0).toBe(isExpectedAwake);
+  });
+
+  test('names the time of a craving resumed a day later', async () => {
+    await renderApp({ activeCraving: buildActiveCraving({ elapsedSec: 86_400 }) });
+
+    expect(screen.getByText(/This craving is from Jan 7, 2027/)).toBeVisible();
   });
 
   test('counts the time spent in the background', async () => {

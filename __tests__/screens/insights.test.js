@@ -95,6 +95,12 @@ describe('weekly trend', () => {
     ).toBeVisible();
   });
 
+  test('leaves out the weeks before the first record', async () => {
+    await pressControl('radio', '🍰 Cake');
+
+    expect(screen.getByLabelText(/^Week of Jan 3/)).toBeVisible();
+  });
+
   test('pages to earlier weeks', async () => {
     await pressButton('Previous weeks');
 

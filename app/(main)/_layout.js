@@ -1,5 +1,4 @@
 import { Stack } from 'expo-router';
-import { usePalette } from '../../context/PaletteContext';
 import { useLaunchResume } from '../../hooks/useLaunchResume';
 
 // Puts Home behind a screen that a link opens.
@@ -20,12 +19,9 @@ const MODAL_ROUTE_NAMES = [
 ];
 
 export default function MainStack() {
-  const palette = usePalette();
   useLaunchResume();
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
-    >
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="cravings/[cravingId]/outcome" options={{ animation: 'fade' }} />
       {MODAL_ROUTE_NAMES.map((name) => (

@@ -1,11 +1,10 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { formatPercent } from '../../utils/numberText';
+import { KeepAwake } from '../ui/KeepAwake';
 import { Column } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StyledText } from '../ui/StyledText';
 
 export function BackupProgress({ label, progress }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Column
       accessible
@@ -14,6 +13,7 @@ export function BackupProgress({ label, progress }) {
       aria-valuetext={formatPercent(progress)}
       gap="sm"
     >
+      <KeepAwake />
       <ProgressBar progress={progress} />
       <StyledText variant="caption" color="secondary">
         {label}: {formatPercent(progress)}

@@ -44,12 +44,12 @@ export function NewBadgesCard() {
         </Celebration>
         <Column isFlexible>
           <StyledText variant="heading">{title}</StyledText>
-          <StyledText variant="caption" color="secondary">
-            {describeBadges(targets, newBadges)}
-          </StyledText>
         </Column>
         <RoundButton label="Dismiss" icon={X} isPlain onPress={dismissNewBadges} />
       </Row>
+      <StyledText variant="caption" color="secondary">
+        {describeBadges(targets, newBadges)}
+      </StyledText>
     </Card>
   );
 }

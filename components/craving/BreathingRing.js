@@ -21,7 +21,7 @@ import { StyledText } from '../ui/StyledText';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const MAX_RING_SIZE = 284;
-const MAX_WINDOW_HEIGHT_RATIO = 0.36;
+const MAX_WINDOW_HEIGHT_RATIO = 0.32;
 const RING_PROPS = { cx: 50, cy: 50, r: 48, strokeWidth: 3, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING_PROPS.r;
 const EXHALED_SCALE = 0.66;

@@ -5,14 +5,13 @@ import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { SaveErrorText } from '../ui/ErrorText';
-import { ScreenFooter } from '../ui/Screen';
 
 export function CravingAnswers({ activeCraving, isRoundComplete }) {
   const dependencies = useDependencies();
   const { runTask, error } = useAsyncTask();
   const slipHref = `/slips/new?targetId=${activeCraving.targetId}&cravingId=${activeCraving.id}`;
   return (
-    <ScreenFooter>
+    <>
       {error && <SaveErrorText />}
       <Button
         label="Yes, it passed"
@@ -32,6 +31,6 @@ export function CravingAnswers({ activeCraving, isRoundComplete }) {
           onPress={() => router.navigate(slipHref)}
         />
       </ButtonRow>
-    </ScreenFooter>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useStoredValue } from '../../context/DependenciesContext';
 import { countRiddenOutCravings } from '../../domain/cravings';
 import { formatCount } from '../../utils/numberText';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { UndoSlipNotice } from '../slips/UndoSlipNotice';
 import { Button } from '../ui/Button';
 import { CelebrationPanel } from '../ui/CelebrationPanel';

@@ -1,7 +1,5 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { StyleSheet } from 'react-native';
 import { SECOND_MS } from '../../constants/time';
 import { calculateTimerState } from '../../domain/cravings';
 import { formatTargetTitle } from '../../domain/targets';
@@ -12,15 +10,15 @@ import { NavigationBar } from '../navigation/NavigationBar';
 import { ReasonCarousel } from '../reasons/ReasonCarousel';
 import { SaveErrorText } from '../ui/ErrorText';
 import { RoundButton } from '../ui/RoundButton';
-import { ScreenBody } from '../ui/Screen';
+import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { StyledText } from '../ui/StyledText';
 import { BreathingPrompt } from './BreathingPrompt';
 import { BreathingRing } from './BreathingRing';
 import { CravingAnswers } from './CravingAnswers';
 import { CravingExitGuard } from './CravingExitGuard';
+import { CravingQuestion } from './CravingQuestion';
 
 export function CravingTimer({ activeCraving }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const target = useRecord('targets', activeCraving.targetId);
   const { settings, changeSettings, saveError } = useSettings();
   const nowMs = useCurrentTime(SECOND_MS, Date.parse(activeCraving.roundStartedAt));
@@ -43,20 +41,22 @@ export function CravingTimer({ activeCraving }) {
       <ScreenBody gap="xl">
         {saveError && <SaveErrorText />}
         <BreathingRing activeCraving={activeCraving} remainingSec={remainingSec} />
-        <BreathingPrompt breathPhase={breathPhase} isRoundComplete={isRoundComplete} />
+        {isRoundComplete ? (
+          <CravingQuestion startedAt={activeCraving.startedAt} nowMs={nowMs} />
+        ) : (
+          <BreathingPrompt breathPhase={breathPhase} />
+        )}
         <ReasonCarousel />
-        <StyledText variant="caption" color="muted" isCentered style={styles.safetyNote}>
+      </ScreenBody>
+      <ScreenFooter>
+        {canAnswer && (
+          <CravingAnswers activeCraving={activeCraving} isRoundComplete={isRoundComplete} />
+        )}
+        <StyledText variant="caption" color="muted" isCentered>
           Shaky or sweaty, or have diabetes?{'\n'}Don’t wait out low blood sugar. Treat it.
         </StyledText>
-      </ScreenBody>
-      {canAnswer && (
-        <CravingAnswers activeCraving={activeCraving} isRoundComplete={isRoundComplete} />
-      )}
+      </ScreenFooter>
       <CravingExitGuard />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  safetyNote: { marginTop: 'auto' },
-});

@@ -2,7 +2,7 @@ import { deleteCraving, saveTriggerDetails } from '../../actions/cravings';
 import { INTENSITY_LEVELS } from '../../constants/cravings';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useForm } from '../../hooks/useForm';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { ChipField } from '../ui/ChipField';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';

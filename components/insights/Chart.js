@@ -15,8 +15,8 @@ export function Chart({ description, height, renderContent }) {
       accessible
       role="img"
       aria-label={description}
-      // A hidden tab reports a width of 0.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Svg aria-hidden width="100%" height={height}>
         {renderContent(width)}

@@ -16,8 +16,8 @@ const SERIES = [
   },
   { title: 'Slips', field: 'slipCount', color: 'border', decimalCount: 0 },
 ];
-const SERIES_HEIGHT = 92;
-const BASELINE_Y = 78;
+const SERIES_HEIGHT = 100;
+const BASELINE_Y = 84;
 const MAX_BAR_HEIGHT = 44;
 // The full intensity scale. It also keeps a single slip from filling its row.
 const MIN_AXIS_MAX = INTENSITY_LEVELS.at(-1);
@@ -65,6 +65,7 @@ function WeekSeries({ series: { title, field, color, decimalCount }, weeks, widt
 
 export function WeekChart({ weeks }) {
   const locale = useLocale();
+  const trackedWeeks = weeks.filter(({ cravingCount }) => cravingCount !== null);
   const axisY = SERIES.length * SERIES_HEIGHT + 4;
 
   function renderContent(width) {
@@ -90,7 +91,7 @@ export function WeekChart({ weeks }) {
 
   return (
     <Chart
-      description={weeks.map((week) => describeWeek(week, locale)).join(' ')}
+      description={trackedWeeks.map((week) => describeWeek(week, locale)).join(' ')}
       height={axisY + 4}
       renderContent={renderContent}
     />

@@ -2,7 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { Button } from '../ui/Button';
 import { MessagePanel } from '../ui/MessagePanel';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { navigateHome } from './navigateBack';
+import { navigateHome } from './routerActions';
 
 /** Shown for an unknown route and for a link to a deleted record. */
 export function MissingPage({ subject = 'page' }) {

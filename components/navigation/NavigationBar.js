@@ -5,7 +5,7 @@ import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '../../design/metrics';
 import { Row } from '../ui/Layout';
 import { RoundButton } from '../ui/RoundButton';
 import { StyledText } from '../ui/StyledText';
-import { navigateBack } from './navigateBack';
+import { navigateBack } from './routerActions';
 
 /** `children` is an optional trailing button. */
 export function NavigationBar({ title, isModal, onExit = navigateBack, children }) {

@@ -10,7 +10,7 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { ErrorText } from '../ui/ErrorText';
 import { Field } from '../ui/Field';
-import { IconDisc } from '../ui/MessagePanel';
+import { IconDisc } from '../ui/IconDisc';
 import { StyledText } from '../ui/StyledText';
 import { StoredPhoto } from './StoredPhoto';
 

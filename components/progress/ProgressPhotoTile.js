@@ -5,6 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { usePalette } from '../../context/PaletteContext';
 import { RADII, SPACING } from '../../design/metrics';
 import { OVERLAY_COLORS } from '../../design/palettes';
+import { usePhotoHeight } from '../../hooks/usePhotoHeight';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { formatDate } from '../../utils/dateText';
 import { Card } from '../ui/Card';
@@ -16,11 +17,12 @@ import { openProgressPhoto, ProgressPhoto, ProgressPhotoLabel } from './Progress
 export function ProgressPhotoTile({ photo, isSelected, onToggle }) {
   const palette = usePalette();
   const dateText = formatDate(photo.takenAt, useLocale());
+  const minHeight = usePhotoHeight();
   const hasFile = usePhotoSource(photo.photoPath) !== null;
   return (
     <Card isUnpadded style={styles.card}>
       <View>
-        <ProgressPhoto photo={photo} style={styles.photo} />
+        <ProgressPhoto photo={photo} style={{ minHeight }} />
         {hasFile && (
           <Touchable
             role="checkbox"
@@ -55,7 +57,7 @@ export function ProgressPhotoTile({ photo, isSelected, onToggle }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  photo: { aspectRatio: 0.9 },
+
   selectionArea: { position: 'absolute', inset: 0, alignItems: 'flex-end', padding: SPACING.sm },
   checkbox: {
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { addReasonCard, deleteReasonCard, editReasonCard } from '../../actions/reasonCards';
 import { useDependencies } from '../../context/DependenciesContext';
 import { usePhotoForm } from '../../hooks/usePhotoForm';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { PhotoField } from '../photos/PhotoField';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useStoredValue } from '../../context/DependenciesContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -38,7 +38,8 @@ function PageIndicator({ pageCount, pageIndex, onPress }) {
 export function ReasonCarousel() {
   const cards = sortReasonCards(useStoredValue('reasonCards'));
   const scrollViewRef = useRef(null);
-  const [pageWidth, setPageWidth] = useState(1);
+  const windowWidth = useWindowDimensions().width;
+  const [pageWidth, setPageWidth] = useState(windowWidth - 2 * SPACING.xl);
   const [pageIndex, setPageIndex] = useState(0);
 
   function updatePageIndex({ nativeEvent }) {
@@ -63,7 +64,10 @@ export function ReasonCarousel() {
     );
   }
   return (
-    <View onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}>
+    <View
+      style={styles.carousel}
+      onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
+    >
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -73,10 +77,9 @@ export function ReasonCarousel() {
         onScroll={updatePageIndex}
         tabIndex={0}
         style={styles.pages}
-        contentContainerStyle={{ width: `${cards.length * 100}%` }}
       >
         {cards.map((card) => (
-          <ReasonPhoto key={card.id} card={card} style={{ flex: 1, minWidth: pageWidth }} />
+          <ReasonPhoto key={card.id} card={card} style={{ width: pageWidth }} />
         ))}
       </ScrollView>
       {cards.length > 1 && (
@@ -87,6 +90,7 @@ export function ReasonCarousel() {
 }
 
 const styles = StyleSheet.create({
+  carousel: { flexGrow: 1 },
   pages: { borderRadius: RADII.card },
   indicator: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useLocale } from '../../context/LocaleContext';
 import { usePhotoForm } from '../../hooks/usePhotoForm';
 import { formatDecimalInput } from '../../utils/decimalInput';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { DateTimeField } from '../ui/DateTimeField';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';

@@ -3,7 +3,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useRecord } from '../../hooks/useRecord';
 import { useTargetProgress } from '../../hooks/useTargetProgress';
 import { formatMoney } from '../../utils/numberText';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { Button } from '../ui/Button';
 import { CelebrationPanel } from '../ui/CelebrationPanel';
 import { ModalScreen } from '../ui/ModalScreen';

@@ -1,7 +1,7 @@
 import { deleteSlip, editSlip } from '../../actions/slips';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useForm } from '../../hooks/useForm';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { TargetField } from '../targets/TargetField';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';

@@ -3,7 +3,7 @@ import { logSlip } from '../../actions/slips';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useForm } from '../../hooks/useForm';
 import { createTimestamp } from '../../utils/timestamps';
-import { navigateBack } from '../navigation/navigateBack';
+import { navigateBack } from '../navigation/routerActions';
 import { Card } from '../ui/Card';
 import { FormScreen } from '../ui/FormScreen';
 import { IconText } from '../ui/IconText';

@@ -3,7 +3,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useForm } from '../../hooks/useForm';
 import { formatDecimalInput } from '../../utils/decimalInput';
-import { navigateHome } from '../navigation/navigateBack';
+import { navigateHome } from '../navigation/routerActions';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';
 import { PriceScopeField } from './PriceScopeField';

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { SPACING } from '../../design/metrics';
 import { Celebration } from './Celebration';
-import { IconDisc, MessagePanel } from './MessagePanel';
+import { IconDisc } from './IconDisc';
+import { MessagePanel } from './MessagePanel';
 
 export function CelebrationPanel({ icon, title, message }) {
   return (

@@ -16,7 +16,7 @@ export function FormScreen({ title, form, saveLabel = 'Save', onSave, children }
       <ScreenFooter hasDivider>
         {error?.fieldErrors && (
           <StyledText variant="caption" color="danger">
-            Not saved yet. See the message above.
+            Not saved yet. {Object.values(error.fieldErrors)[0]}
           </StyledText>
         )}
         {error && !error.fieldErrors && <SaveErrorText />}

@@ -11,11 +11,13 @@ const CHARACTER_WIDTH = 14.5;
 export function MetricGrid({ metrics }) {
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
-  const tileWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.xl - SPACING.md) / 2;
-  const maxValueLength = (tileWidth - 2 * SPACING.lg) / (CHARACTER_WIDTH * fontScale);
-  const flexBasis = metrics.every(({ value }) => String(value).length <= maxValueLength)
-    ? '40%'
-    : '100%';
+  const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.xl;
+  const estimateTileWidth = (value) =>
+    String(value).length * CHARACTER_WIDTH * fontScale + 2 * SPACING.lg;
+  const hasTwoColumns = metrics.every(
+    ({ value }) => 2 * estimateTileWidth(value) + SPACING.md <= rowWidth,
+  );
+  const flexBasis = hasTwoColumns ? '40%' : '100%';
   return (
     <Row isWrapping style={styles.grid}>
       {metrics.map(({ label, value, detail }) => (
@@ -26,7 +28,9 @@ export function MetricGrid({ metrics }) {
           aria-label={[`${label}: ${value}`, detail].filter(Boolean).join(', ')}
           style={[styles.tile, { flexBasis, backgroundColor: palette.card }]}
         >
-          <StyledText variant="metric">{value}</StyledText>
+          <StyledText variant={estimateTileWidth(value) <= rowWidth ? 'metric' : 'subheading'}>
+            {value}
+          </StyledText>
           <StyledText variant="caption" color="muted">
             {detail ? `${label}, ${detail}` : label}
           </StyledText>

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { MIN_PICKER_YEAR } from '../../constants/limits';
 import { usePalette } from '../../context/PaletteContext';
 import { getInputStyle } from '../../design/inputStyle';
 import { TEXT_STYLES } from '../../design/textStyles';
@@ -17,8 +18,11 @@ export function PreviewDateTimeInput({ mode, label, value, onChange }) {
     <input
       aria-label={label}
       type={type}
-      value={createTimestamp(value.getTime()).slice(0, valueLength)}
-      onChange={({ target }) => target.value && onChange(parseISO(target.value))}
+      required
+      min={`${MIN_PICKER_YEAR}-01-01T00:00`.slice(0, valueLength)}
+      max={'9999-12-31T00:00'.slice(0, valueLength)}
+      defaultValue={createTimestamp(value.getTime()).slice(0, valueLength)}
+      onChange={({ target }) => target.validity.valid && onChange(parseISO(target.value))}
       style={{
         ...boxStyle,
         boxSizing: 'border-box',

@@ -1,5 +1,5 @@
 import { addTarget } from '../../../actions/targets';
-import { navigateHome } from '../../../components/navigation/navigateBack';
+import { navigateHome } from '../../../components/navigation/routerActions';
 import { PRESET_EMOJIS } from '../../../components/targets/EmojiField';
 import { TargetFields } from '../../../components/targets/TargetFields';
 import { FormScreen } from '../../../components/ui/FormScreen';
