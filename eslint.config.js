@@ -98,7 +98,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', '{benchmark,e2e,plugins,scripts}/**/*.js'],
+    files: ['**/*.config.js', '{dev/benchmark,e2e,plugins,scripts}/**/*.js'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -18,7 +18,10 @@ export function shareBackup({ store, services }, onProgress) {
   );
 }
 
-/** Replaces every record and photo, or nothing. Photos get new paths, so that no current file is overwritten. */
+/**
+ * Replaces every record and photo, or nothing. Photos get new paths, so that no current file is
+ * overwritten.
+ */
 export async function restoreBackup(dependencies, file, onProgress) {
   const { store, services } = dependencies;
   const previousPaths = listPhotoPaths(store.getState());

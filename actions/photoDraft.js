@@ -41,7 +41,10 @@ async function importPhotoIntoDraft(dependencies, sourceUri) {
   }
 }
 
-/** Imports a photo from `source` ("camera" or "library") into the draft. Cancelling changes no photo. */
+/**
+ * Imports a photo from `source` ("camera" or "library") into the draft. Cancelling changes no
+ * photo.
+ */
 export async function pickDraftPhoto(dependencies, source, photoDraft) {
   await commitPhotoChanges(dependencies, () => ({ photoDraft }));
   const sourceUri = await launchPicker(dependencies.services.photoPicker, source);

@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 
-/** Calls `listener` each time the app returns to the foreground. Returns the unsubscribe function. */
+/**
+ * Calls `listener` each time the app returns to the foreground. Returns the unsubscribe function.
+ */
 export function subscribeToForeground(listener) {
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {

@@ -9,7 +9,9 @@ import { clampNumber } from '../utils/clampNumber';
 import { findById } from './records';
 import { getActiveTargets } from './targets';
 
-/** Derives the timer from the stored start, so that it continues across backgrounding and restarts. */
+/**
+ * Derives the timer from the stored start, so that it continues across backgrounding and restarts.
+ */
 export function calculateTimerState(activeCraving, nowMs) {
   const sinceRoundStartMs = nowMs - Date.parse(activeCraving.roundStartedAt);
   const elapsedMs = clampNumber(sinceRoundStartMs, 0, ROUND_DURATION_MS);

@@ -6,7 +6,10 @@ export function listPhotoPaths({ skips, reasonCards, progressPhotos, photoDraft 
   return [...new Set(photoPaths)];
 }
 
-/** Returns `collections` with each photoPath replaced by its entry in `newPathsByPath`, if it has one. */
+/**
+ * Returns `collections` with each photoPath replaced by its entry in `newPathsByPath`, if it has
+ * one.
+ */
 export function renamePhotoPaths(collections, newPathsByPath) {
   const renamePath = (record) => ({
     ...record,

@@ -24,7 +24,8 @@ import {
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const priceEntries = { unitPrice: priceSchema, unitsPerDay: unitsPerDaySchema };
 
-// A record has its form's fields, with numbers in place of typed text, and the fields that actions add.
+// A record has its form's fields, with numbers in place of typed text, and the fields that actions
+// add.
 export const RECORD_SCHEMAS = {
   targets: v.object({
     id: idSchema,

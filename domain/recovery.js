@@ -15,7 +15,10 @@ function listTargetEvents({ slips, skips, cravings, activeCraving, badges }) {
   ];
 }
 
-/** Returns a substitute for each unreadable target that has readable records, starting at the earliest one. */
+/**
+ * Returns a substitute for each unreadable target that has readable records, starting at the
+ * earliest one.
+ */
 export function createSubstituteTargets(state) {
   const startTimesByTargetId = new Map();
   for (const { targetId, epochMs } of listTargetEvents(state)) {

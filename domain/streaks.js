@@ -1,6 +1,8 @@
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
-/** Returns the instants at which the target's streaks started, ascending: startAt, then each slip. */
+/**
+ * Returns the instants at which the target's streaks started, ascending: startAt, then each slip.
+ */
 export function listStreakStartTimes(target, slips) {
   const startMs = Date.parse(target.startAt);
   const startTimes = [startMs];
@@ -12,7 +14,9 @@ export function listStreakStartTimes(target, slips) {
   return startTimes.sort((first, second) => first - second);
 }
 
-/** Returns `{ startMs, durationMs }` for each streak, oldest first. Time after `nowMs` is excluded. */
+/**
+ * Returns `{ startMs, durationMs }` for each streak, oldest first. Time after `nowMs` is excluded.
+ */
 export function listStreakSegments(streakStartTimes, nowMs) {
   return streakStartTimes.map((startMs, index) => {
     const endMs = Math.min(streakStartTimes[index + 1] ?? nowMs, nowMs);

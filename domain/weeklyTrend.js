@@ -4,7 +4,10 @@ import { getLocalDate, getRecordedDate } from '../utils/timestamps';
 
 export const WEEKS_PER_PAGE = 8;
 
-/** Returns the first date of each week of a page, and then the date after the page. Page 0 ends this week. */
+/**
+ * Returns the first date of each week of a page, and then the date after the page. Page 0 ends this
+ * week.
+ */
 export function listWeekBoundaries(pageIndex, firstWeekday, nowMs) {
   const lastWeekStart = subWeeks(
     startOfWeek(nowMs, { weekStartsOn: firstWeekday }),

@@ -24,7 +24,10 @@ const SCREENS = [
   ['/craving'],
 ];
 
-/** Opens First launch and then every screen over the extreme records, calling `inspectScreen(name)` on each. */
+/**
+ * Opens First launch and then every screen over the extreme records, calling `inspectScreen(name)`
+ * on each.
+ */
 async function visitScreens(page, inspectScreen) {
   await page.goto('/');
   await page.getByText('Welcome to Sugartide').waitFor();

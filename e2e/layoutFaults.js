@@ -1,4 +1,6 @@
-/** Runs in the page. Returns a line for each clipped text, overlapping text and small touch target. */
+/**
+ * Runs in the page. Returns a line for each clipped text, overlapping text and small touch target.
+ */
 function findLayoutFaults() {
   const TOLERANCE_PX = 1;
   const MIN_TOUCH_SIZE = 44;

@@ -72,3 +72,12 @@ test('a 12-megapixel photo is stored at 1600 px', async ({ page }) => {
 
   await expect(page.getByAltText('Your photo')).toHaveJSProperty('naturalWidth', 1600);
 });
+
+test('scrolling sideways shows the next reason card', async ({ page }) => {
+  await page.goto('/craving?targetId=soda&demo');
+  await page.getByText('Keep up on the summer hike').hover();
+
+  await page.mouse.wheel(350, 0);
+
+  await expect(page.getByRole('button', { name: 'Showing 2 of 2' })).toBeVisible();
+});

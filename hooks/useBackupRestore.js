@@ -4,7 +4,10 @@ import { useDependencies } from '../context/DependenciesContext';
 import { readBackup } from '../storage/backup/readBackup';
 import { useAsyncTask } from './useAsyncTask';
 
-/** `step` runs through "idle", "validating", "confirming", "restoring" and "complete", or is "failed". */
+/**
+ * `step` runs through "idle", "validating", "confirming", "restoring" and "complete", or is
+ * "failed".
+ */
 export function useBackupRestore() {
   const dependencies = useDependencies();
   const { runTask, error, clearError } = useAsyncTask();

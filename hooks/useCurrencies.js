@@ -6,7 +6,8 @@ export function useCurrencies() {
   const [currencies, setCurrencies] = useState([]);
 
   useEffect(() => {
-    // FlagType.EMOJI reads bundled data. FlagType.FLAT and the library's components use the network.
+    // FlagType.EMOJI reads bundled data. FlagType.FLAT and the library's components use the
+    // network.
     getAllCountries(FlagType.EMOJI).then((countries) => setCurrencies(listCurrencies(countries)));
   }, []);
 

@@ -39,13 +39,6 @@ export function usePhotoForm(href, createInitialValues) {
     return () => queueMicrotask(unsubscribe);
   }, [navigation, dependencies, href]);
 
-  function submitForm(saveValues, exitScreen) {
-    // Saving during an import would lose the photo.
-    if (!isRunning) {
-      form.submitForm(saveValues, exitScreen);
-    }
-  }
-
   const photoFieldProps = {
     photoPath: form.values.photoPath,
     error: form.getFieldProps('photoPath').error,
@@ -55,5 +48,6 @@ export function usePhotoForm(href, createInitialValues) {
       runTask(() => pickDraftPhoto(dependencies, source, { href, values: form.values })),
     onClearPickError: clearError,
   };
-  return { ...form, submitForm, photoFieldProps };
+  // Saving during an import would lose the photo.
+  return { ...form, isSaveDisabled: isRunning, photoFieldProps };
 }

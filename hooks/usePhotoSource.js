@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useDependencies } from '../context/DependenciesContext';
 
-/** Returns expo-image props for a stored photo, or null when its file is missing or cannot be decoded. */
+/**
+ * Returns expo-image props for a stored photo, or null when its file is missing or cannot be
+ * decoded.
+ */
 export function usePhotoSource(photoPath) {
   const { documentFiles } = useDependencies().services;
   // Holds a path rather than a flag, because FlashList reuses a row for other photos.

@@ -1,4 +1,5 @@
-// Runs the widget vectors on the platform-free Kotlin or Swift file. Needs kotlinc or swiftc on PATH.
+// Runs the widget vectors on the platform-free Kotlin or Swift file. Needs kotlinc or swiftc on
+// PATH.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const path = require('node:path');

@@ -28,7 +28,10 @@ export async function createBackupText(stateOverrides) {
   return String(readSharedFile(dependencies.services));
 }
 
-/** Returns the state with each photoPath replaced by its file's bytes, because a restore renames files. */
+/**
+ * Returns the state with each photoPath replaced by its file's bytes, because a restore renames
+ * files.
+ */
 export function inlinePhotos(state, services) {
   const replacePath = (key, value) =>
     key === 'photoPath' && value

@@ -1,4 +1,7 @@
-/** Returns a function that throws on every call after the first `allowedCallCount`, like a killed process. */
+/**
+ * Returns a function that throws on every call after the first `allowedCallCount`, like a killed
+ * process.
+ */
 export function createCallLimit(allowedCallCount) {
   let callCount = 0;
   return function countCall() {

@@ -18,7 +18,8 @@ export async function launchApp(services = createFakeServices(), initialUrl = '/
     store: createStore(services.keyValueStore),
     services: { ...services, DateTimeInput },
   };
-  // The URL arrives as on iOS and Android, not as renderRouter's path, so that the scheme is parsed.
+  // The URL arrives as on iOS and Android, not as renderRouter's path, so that the scheme is
+  // parsed.
   getLinkingURL.mockReturnValue(initialUrl);
   Linking.getInitialURL.mockResolvedValue(initialUrl);
   await renderRouter('./app', {

@@ -6,7 +6,10 @@ export function readSharedFile(services) {
   return services.cacheFiles.files.get(path);
 }
 
-/** Returns the rows, header first. Neither this parser nor the ZIP reader is the one that wrote the file. */
+/**
+ * Returns the rows, header first. Neither this parser nor the ZIP reader is the one that wrote the
+ * file.
+ */
 export function parseCsv(bytes) {
   return parse(Buffer.from(bytes), { bom: true });
 }

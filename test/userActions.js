@@ -40,7 +40,9 @@ export async function pickDateTime(label, timestamp) {
   await pressButton(new RegExp(`^${label}:`));
 }
 
-/** Moves the clock without running timers, as a suspended app sees it, and then foregrounds the app. */
+/**
+ * Moves the clock without running timers, as a suspended app sees it, and then foregrounds the app.
+ */
 export async function suspendApp(durationMs) {
   await act(() => [...appStateListeners].forEach((listener) => listener('background')));
   jest.setSystemTime(Date.now() + durationMs);

@@ -110,6 +110,14 @@ test('keeps the photo when the save fails', async () => {
   expect(listPhotoContents(services)).toEqual(['camera.heic.jpg']);
 });
 
+test('disables Save while a photo is being imported', async () => {
+  jest.spyOn(services.images, 'encodeJpeg').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Take photo');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('asks for a photo when there is none', async () => {
   await pressButton('Save');
 

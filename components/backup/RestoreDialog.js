@@ -19,7 +19,10 @@ const STEP_TITLES = {
 const DEVICE_ERROR_MESSAGE =
   'The file couldn’t be read or saved. Check that your phone has free space, then try again.';
 
-/** Shows the state of useBackupRestore. One Dialog serves every step: iOS cannot present a modal while another closes. */
+/**
+ * Shows the state of useBackupRestore. One Dialog serves every step: iOS cannot present a modal
+ * while another closes.
+ */
 export function RestoreDialog({
   restore: { step, progress, backup, error, confirmRestore, closeRestore },
 }) {

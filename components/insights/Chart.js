@@ -7,7 +7,10 @@ import { TEXT_STYLES } from '../../design/textStyles';
 // The width inside a card on a 390-point screen, used until the first layout.
 const INITIAL_WIDTH = 310;
 
-/** An SVG as wide as its parent, drawn by `renderContent(width)`. `description` is its text equivalent. */
+/**
+ * An SVG as wide as its parent, drawn by `renderContent(width)`. `description` is its text
+ * equivalent.
+ */
 export function Chart({ description, height, renderContent }) {
   const [width, setWidth] = useState(INITIAL_WIDTH);
   return (
@@ -15,7 +18,6 @@ export function Chart({ description, height, renderContent }) {
       accessible
       role="img"
       aria-label={description}
-
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Svg aria-hidden width="100%" height={height}>

@@ -57,7 +57,6 @@ export function ProgressPhotoTile({ photo, isSelected, onToggle }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-
   selectionArea: { position: 'absolute', inset: 0, alignItems: 'flex-end', padding: SPACING.sm },
   checkbox: {
     alignItems: 'center',

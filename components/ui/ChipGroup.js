@@ -1,7 +1,9 @@
 import { Chip } from './Chip';
 import { Row } from './Layout';
 
-/** A single choice among `{ value, label }` options. With `isClearable`, a second tap selects null. */
+/**
+ * A single choice among `{ value, label }` options. With `isClearable`, a second tap selects null.
+ */
 export function ChipGroup({ label, options, value, onChange, isClearable }) {
   return (
     <Row role="radiogroup" aria-label={label} gap="sm" isWrapping>

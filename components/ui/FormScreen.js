@@ -7,8 +7,8 @@ import { ScreenBody, ScreenFooter } from './Screen';
 import { StyledText } from './StyledText';
 
 /** Lays out a form created by useForm: scrolling fields above a fixed Save button. */
-export function FormScreen({ title, form, saveLabel = 'Save', onSave, children }) {
-  const { error, exitGuard, isSubmitting } = form;
+export function FormScreen({ title, form, onSave, children }) {
+  const { error, exitGuard, isSubmitting, isSaveDisabled } = form;
   return (
     <ModalScreen>
       <NavigationBar title={title} isModal />
@@ -20,7 +20,12 @@ export function FormScreen({ title, form, saveLabel = 'Save', onSave, children }
           </StyledText>
         )}
         {error && !error.fieldErrors && <SaveErrorText />}
-        <Button label={saveLabel} aria-busy={isSubmitting} onPress={onSave} />
+        <Button
+          label="Save"
+          isDisabled={isSaveDisabled}
+          aria-busy={isSubmitting}
+          onPress={onSave}
+        />
       </ScreenFooter>
       {exitGuard.isExitBlocked && (
         <ConfirmDialog

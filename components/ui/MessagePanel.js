@@ -4,7 +4,10 @@ import { IconDisc } from './IconDisc';
 import { Column } from './Layout';
 import { StyledText } from './StyledText';
 
-/** A centered empty, error or success state. `illustration` replaces the icon; `children` are buttons. */
+/**
+ * A centered empty, error or success state. `illustration` replaces the icon; `children` are
+ * buttons.
+ */
 export function MessagePanel({ icon, illustration, title, message, children }) {
   return (
     <Column gap="md" style={styles.panel}>

@@ -1,4 +1,6 @@
-/** A backup that cannot be written or restored. `code` names the cause, and `details` locates it. */
+/**
+ * A backup that cannot be written or restored. `code` names the cause, and `details` locates it.
+ */
 export class BackupError extends Error {
   constructor(code, details = {}) {
     super(`Backup rejected: code=${code} details=${JSON.stringify(details)}`);

@@ -1,4 +1,5 @@
-// The writer and the reader share these checks, so that the app never shares a file it would refuse.
+// The writer and the reader share these checks, so that the app never shares a file it would
+// refuse.
 import {
   MAX_BACKUP_BYTE_COUNT,
   MAX_BACKUP_LINE_LENGTH,

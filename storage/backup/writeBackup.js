@@ -25,7 +25,9 @@ function assertPhotoSizes(photoPaths, documentFiles) {
   assertFileSize(byteCount);
 }
 
-/** Streams `state` and its photos to `fileWriter` as JSON Lines. A missing photo file is left out. */
+/**
+ * Streams `state` and its photos to `fileWriter` as JSON Lines. A missing photo file is left out.
+ */
 export async function writeBackup({ state, documentFiles, fileWriter, createdAt, onProgress }) {
   const recordEntries = COLLECTION_NAMES.flatMap((collection) =>
     state[collection].map((record) => ({ type: 'record', collection, record })),
