@@ -1,11 +1,14 @@
 import { deleteCraving, saveTriggerDetails } from '../../actions/cravings';
 import { INTENSITY_LEVELS } from '../../constants/cravings';
 import { useDependencies } from '../../context/DependenciesContext';
+import { useLocale } from '../../context/LocaleContext';
 import { useForm } from '../../hooks/useForm';
+import { formatDateTime } from '../../utils/dateText';
 import { navigateBack } from '../navigation/routerActions';
 import { ChipField } from '../ui/ChipField';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormScreen } from '../ui/FormScreen';
+import { StyledText } from '../ui/StyledText';
 import { TextField } from '../ui/TextField';
 import { FeelingsField } from './FeelingsField';
 import { PlaceField } from './PlaceField';
@@ -14,6 +17,7 @@ const INTENSITY_OPTIONS = INTENSITY_LEVELS.map((level) => ({ value: level, label
 
 export function TriggerForm({ craving }) {
   const dependencies = useDependencies();
+  const locale = useLocale();
   const form = useForm(() => ({
     place: craving.place ?? '',
     feelings: craving.feelings,
@@ -31,6 +35,9 @@ export function TriggerForm({ craving }) {
         )
       }
     >
+      <StyledText color="secondary">
+        For the craving on {formatDateTime(craving.startedAt, locale)}. Every answer is optional.
+      </StyledText>
       <PlaceField {...form.getFieldProps('place')} />
       <FeelingsField {...form.getFieldProps('feelings')} />
       <ChipField

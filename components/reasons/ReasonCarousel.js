@@ -79,7 +79,7 @@ export function ReasonCarousel() {
         style={styles.pages}
       >
         {cards.map((card) => (
-          <ReasonPhoto key={card.id} card={card} style={{ width: pageWidth }} />
+          <ReasonPhoto key={card.id} card={card} style={{ flexGrow: 1, width: pageWidth }} />
         ))}
       </ScrollView>
       {cards.length > 1 && (
