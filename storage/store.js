@@ -12,9 +12,12 @@ export function createStore(keyValueStore) {
   let state = EMPTY_STATE;
   let writer = null;
   let lastOperation = Promise.resolve();
+  let lastCleanup = Promise.resolve();
 
+  // Operations run one at a time, and never during a cleanup, which could remove their new chunks.
   function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
+    const runOperation = () => lastCleanup.then(operation);
+    lastOperation = lastOperation.then(runOperation, runOperation);
     return lastOperation;
   }
 
@@ -27,8 +30,9 @@ export function createStore(keyValueStore) {
   async function persistChanges(changes) {
     await writer.writeChanges(changes);
     publishState('ready', { ...state, ...changes });
-    // The commit is complete. Chunks that cannot be removed now are removed by the next commit.
-    await writer.removeUnusedChunks(state.retainedKeys).catch(() => {});
+    // The commit is complete, so the user does not wait for this. The next commit repeats a failed
+    // cleanup.
+    lastCleanup = writer.removeUnusedChunks(state.retainedKeys).catch(() => {});
   }
 
   function loadState() {

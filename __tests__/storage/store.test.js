@@ -66,3 +66,20 @@ test('completes the commit when superseded chunks cannot be removed', async () =
 
   expect((await readStoredState(services)).slips).toHaveLength(2);
 });
+
+test('starts the next commit only after the previous cleanup', async () => {
+  const { store, services } = await createTestDependencies();
+  let completeCleanup;
+  jest
+    .spyOn(services.keyValueStore, 'getAllKeys')
+    .mockReturnValueOnce(new Promise((resolve) => (completeCleanup = resolve)));
+  await store.commitChanges(appendSlip);
+
+  const secondCommit = store.commitChanges(appendSlip);
+  await jest.advanceTimersByTimeAsync(0);
+  const slipCountDuringCleanup = store.getState().slips.length;
+  completeCleanup([]);
+  await secondCommit;
+
+  expect([slipCountDuringCleanup, store.getState().slips.length]).toEqual([1, 2]);
+});

@@ -14,6 +14,14 @@ function completeSeed({ targets = [], slips = [], settings, ...collections }) {
   };
 }
 
+async function storeDemoData({ store, services }) {
+  for (const [photoPath, dataUrl] of Object.entries(drawDemoPictures())) {
+    await services.documentFiles.copyFile(dataUrl, photoPath);
+  }
+  await store.commitChanges(() => completeSeed(createDemoRecords(Date.now())));
+  await awardBadges({ store, services });
+}
+
 /** Seeds empty storage from `globalThis.previewSeed`, or with demo data if the URL has `?demo`. */
 export async function seedPreview(services) {
   const isDemo = new URLSearchParams(window.location.search).has('demo');
@@ -25,11 +33,9 @@ export async function seedPreview(services) {
   await store.loadState();
   if (globalThis.previewSeed) {
     await store.commitChanges(() => completeSeed(globalThis.previewSeed));
-    return;
+  } else {
+    await storeDemoData({ store, services });
   }
-  for (const [photoPath, dataUrl] of Object.entries(drawDemoPictures())) {
-    await services.documentFiles.copyFile(dataUrl, photoPath);
-  }
-  await store.commitChanges(() => completeSeed(createDemoRecords(Date.now())));
-  await awardBadges({ store, services });
+  // A load waits for the last commit's cleanup, which must end before the app's own store writes.
+  await store.loadState();
 }
