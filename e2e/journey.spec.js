@@ -53,3 +53,13 @@ test('a backup restores the records and photos after delete all', async ({ page 
 
   await expect(page.getByAltText('Reason card 1')).toHaveJSProperty('naturalWidth', 1200);
 });
+
+test('scrolling Target Detail reaches the oldest slip', async ({ page }) => {
+  await page.goto('/targets/soda?demo');
+  await page.getByText('Longest streak').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(page.getByText('After a streak of 4d 16h')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { useStoredValue } from '../../context/DependenciesContext';
 import { filterByTarget } from '../../domain/records';
 import { formatTargetTitle } from '../../domain/targets';
@@ -21,7 +22,12 @@ import { StyledText } from '../ui/StyledText';
 import { TargetOptions } from './TargetOptions';
 import { TargetSummary } from './TargetSummary';
 
+// FlashList mounts a screenful of rows even when the header pushes them all out of view, so it gets
+// only this many until the user scrolls near them.
+const INITIAL_SLIP_COUNT = 3;
+
 export function TargetDetail({ target }) {
+  const [hasReachedSlips, setHasReachedSlips] = useState(false);
   const newSlip = useNewSlip(target.id);
   const slips = sortNewestFirst(filterByTarget(useStoredValue('slips'), target.id), 'at');
   return (
@@ -34,7 +40,8 @@ export function TargetDetail({ target }) {
         />
       </NavigationBar>
       <ScreenList
-        data={slips}
+        data={hasReachedSlips ? slips : slips.slice(0, INITIAL_SLIP_COUNT)}
+        onEndReached={() => setHasReachedSlips(true)}
         renderItem={({ item, index }) => (
           <SlipRow slip={item} streakStartAt={slips[index + 1]?.at ?? target.startAt} />
         )}
