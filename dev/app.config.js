@@ -1,21 +1,8 @@
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  experiments,
-} = require('../app.config');
+// The omitted keys configure native builds, and their paths are relative to the repository root.
+const { icon, ios, android, plugins, ...sharedConfig } = require('../app.config');
 
 module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  experiments,
+  ...sharedConfig,
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single' },
 };

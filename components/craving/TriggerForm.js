@@ -52,9 +52,8 @@ export function TriggerForm({ craving }) {
         label="Delete craving"
         question="Delete this craving?"
         message="It leaves your counts and patterns. A slip logged with it stays."
-        onDelete={() =>
-          form.submitForm(() => deleteCraving(dependencies, craving.id), navigateBack)
-        }
+        form={form}
+        onDelete={() => deleteCraving(dependencies, craving.id)}
       />
     </FormScreen>
   );

@@ -39,7 +39,8 @@ export function GoalForm({ target: { id: targetId, goal, currency } }) {
           label="Delete goal"
           question="Delete this goal?"
           message="Your savings stay as they are."
-          onDelete={() => form.submitForm(() => deleteGoal(dependencies, targetId), navigateBack)}
+          form={form}
+          onDelete={() => deleteGoal(dependencies, targetId)}
         />
       )}
     </FormScreen>

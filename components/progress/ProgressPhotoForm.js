@@ -46,9 +46,8 @@ export function ProgressPhotoForm({ photo }) {
           label="Delete photo"
           question="Delete this photo?"
           message="It is removed from Sugartide for good."
-          onDelete={() =>
-            form.submitForm(() => deleteProgressPhoto(dependencies, photo.id), navigateBack)
-          }
+          form={form}
+          onDelete={() => deleteProgressPhoto(dependencies, photo.id)}
         />
       )}
     </FormScreen>

@@ -43,9 +43,8 @@ export function ReasonCardForm({ card }) {
           label="Delete card"
           question="Delete this reason card?"
           message="Its photo is removed from Sugartide too."
-          onDelete={() =>
-            form.submitForm(() => deleteReasonCard(dependencies, card.id), navigateBack)
-          }
+          form={form}
+          onDelete={() => deleteReasonCard(dependencies, card.id)}
         />
       )}
     </FormScreen>

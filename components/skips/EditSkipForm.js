@@ -36,7 +36,8 @@ export function EditSkipForm({ skip }) {
         label="Delete skip"
         question="Delete this skip?"
         message="Its amount comes off your savings, and its photo is removed."
-        onDelete={() => form.submitForm(() => deleteSkip(dependencies, skip.id), navigateBack)}
+        form={form}
+        onDelete={() => deleteSkip(dependencies, skip.id)}
       />
     </FormScreen>
   );

@@ -24,7 +24,8 @@ export function EditSlipForm({ slip }) {
         label="Delete slip"
         question="Delete this slip?"
         message="The streaks before and after it become one."
-        onDelete={() => form.submitForm(() => deleteSlip(dependencies, slip.id), navigateBack)}
+        form={form}
+        onDelete={() => deleteSlip(dependencies, slip.id)}
       />
     </FormScreen>
   );

@@ -41,7 +41,9 @@ export function EditTargetForm({ target }) {
         label="Delete target"
         question={`Delete ${target.name}?`}
         message="Its slips, cravings, skips and badges go with it, and this can’t be undone. To keep them, archive it instead."
-        onDelete={() => form.submitForm(() => deleteTarget(dependencies, target.id), navigateHome)}
+        form={form}
+        onDelete={() => deleteTarget(dependencies, target.id)}
+        onDeleted={navigateHome}
       />
     </FormScreen>
   );

@@ -1,15 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { navigateBack } from '../navigation/routerActions';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** Calls `onDelete` after the user confirms `question`. */
-export function DeleteButton({ label, question, message, onDelete }) {
+/** After the user confirms `question`, submits `form` with `onDelete` in place of its save. */
+export function DeleteButton({
+  label,
+  question,
+  message,
+  form,
+  onDelete,
+  onDeleted = navigateBack,
+}) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion() {
     setIsConfirming(false);
-    onDelete();
+    form.submitForm(onDelete, onDeleted);
   }
 
   return (
