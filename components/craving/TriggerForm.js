@@ -51,7 +51,7 @@ export function TriggerForm({ craving }) {
       <DeleteButton
         label="Delete craving"
         question="Delete this craving?"
-        message="It leaves your counts and patterns. A slip logged with it stays."
+        message="It is removed from your counts and patterns. A slip logged with it stays."
         form={form}
         onDelete={() => deleteCraving(dependencies, craving.id)}
       />
