@@ -17,9 +17,12 @@ test('a new user’s target, craving and slip survive a restart', async ({ page 
   await clickButton(page, /Soda/);
   await clickButton(page, 'Log slip');
   await clickButton(page, 'Save');
+  await page.getByText('Slip logged').waitFor();
   await clickButton(page, 'Back');
+  // The router goes back through history.go, which is asynchronous and aborts a page load.
+  await page.waitForURL('/');
 
-  await page.goto('/');
+  await page.reload();
 
   await expect(page.getByRole('timer')).toHaveText('0d0h0m');
   await expect(page.getByText(/^\$15\.0\d saved$/)).toBeVisible();
