@@ -72,6 +72,7 @@ module.exports = {
     ['@bacons/apple-targets', { root: './widgets' }],
     './plugins/withAsyncStorageCapacity',
     './plugins/withReleasePermissions',
+    './plugins/withReplayedLinkFilter',
   ],
   experiments: { reactCompiler: true },
 };

@@ -61,6 +61,13 @@ test('the Android module and its package are autolinked', () => {
   assert.deepEqual(packages, ['app.sugartide.widget.WidgetLinkPackage']);
 });
 
+test('MainActivity clears a replayed link before React Native starts', () => {
+  const source = readText('android/app/src/main/java/app/sugartide/MainActivity.kt');
+
+  assert.match(source, /^import app\.sugartide\.widget\.clearReplayedLink$/m);
+  assert.match(source, /clearReplayedLink\(intent, savedInstanceState\)[^}]*super\.onCreate\(/);
+});
+
 test('the widget receiver names a class that exists', async () => {
   const { application } = await readManifest(MODULE_DIRECTORY);
   const classPath = application[0].receiver[0].$['android:name'].replaceAll('.', '/');
