@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { readBackup } from '../../storage/backup/readBackup';
 import { encodeCsv, encodeCsvArchive } from '../../storage/csvExport';
 import { CSV_TABLES } from '../../storage/csvTables';
@@ -20,6 +21,7 @@ function readContent(content, maxReadByteCount) {
 test.each([
   ['a byte-order mark', (text) => `\uFEFF${text}`],
   ['CRLF line ends', (text) => text.replaceAll('\n', '\r\n')],
+  ['CR line ends', (text) => text.replaceAll('\n', '\r')],
   ['blank lines', (text) => `\n${text.replaceAll('\n', '\n \n')}`],
   ['no final line break', (text) => text.trimEnd()],
 ])('reads the same records from a file with %s', async (_description, changeText) => {
@@ -70,6 +72,21 @@ test.each([
   ['tooManyReasonCards', { reasonCards: buildReasonCards(6, { order: 0 }) }],
 ])('rejects inconsistent records as %s', async (code, stateOverrides) => {
   await expect(readContent(await createBackupText(stateOverrides))).rejects.toMatchObject({ code });
+});
+
+test.each([
+  ['inside a ZIP', 'zipArchive', (text) => zipSync({ 'backup.jsonl': Buffer.from(text) })],
+  ['as UTF-16', 'reformatted', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
+  ['as indented JSON', 'reformatted', (text) => text.replaceAll('{"', '{\n  "')],
+  ['as a JSON array', 'reformatted', (text) => `[${text.trimEnd().replaceAll('\n', ',')}]`],
+])('rejects a backup saved %s as %s', async (_description, code, convertText) => {
+  await expect(readContent(convertText(backupText))).rejects.toMatchObject({ code });
+});
+
+test('counts a CRLF that is split between two reads as one line break', async () => {
+  const text = backupText.replace('"unitPrice":2.5', '"unitPrice":-1').replaceAll('\n', '\r\n');
+
+  await expect(readContent(text, 1)).rejects.toMatchObject({ details: { lineNumber: 2 } });
 });
 
 test('names the line and the field of an invalid value', async () => {

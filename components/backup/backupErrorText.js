@@ -11,6 +11,8 @@ const MESSAGES = {
   foreignFile: 'That file isn’t a Sugartide backup.',
   csvExport:
     'That is a CSV export, which can’t be restored. Look for a file named sugartide-backup.',
+  zipArchive: 'That backup is inside a ZIP file. Unzip it, then pick the file that comes out.',
+  reformatted: 'That backup was saved again in another format. Use a copy that hasn’t been edited.',
   newerVersion: 'That backup comes from a newer Sugartide. Update the app, then try again.',
   truncated: 'That backup is cut short. Copy or download it again.',
   invalidEncoding: 'That backup has text that isn’t UTF-8. Use a copy that hasn’t been edited.',

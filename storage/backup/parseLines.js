@@ -3,7 +3,6 @@ import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION } from '../../constants/backup';
 import { photoPathSchema, timestampSchema } from '../../domain/fieldSchemas';
 import { COLLECTION_NAMES, RECORD_SCHEMAS, settingsSchema } from '../../domain/recordSchemas';
 import { parseJsonOrNull } from '../../utils/json';
-import { CSV_TABLES } from '../csvTables';
 import { BackupError } from './BackupError';
 
 // A search for a bad character cannot overflow the regular expression stack on a 16 MB line.
@@ -38,18 +37,6 @@ function validateValue(schema, value, lineNumber) {
     });
   }
   return result.output;
-}
-
-/** Rejects a file that cannot be JSON Lines from `prefix`, its first characters. */
-export function assertBackupPrefix(prefix) {
-  const text = prefix.trimStart();
-  const isCsvArchive = text.startsWith('PK') && text.includes('.csv');
-  if (isCsvArchive || CSV_TABLES.some(({ columns }) => text.startsWith(columns.join(',')))) {
-    throw new BackupError('csvExport');
-  }
-  if (text !== '' && !text.startsWith('{')) {
-    throw new BackupError('foreignFile');
-  }
 }
 
 export function parseHeaderLine({ text, lineNumber, isLast }) {

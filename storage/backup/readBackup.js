@@ -1,8 +1,9 @@
 import { COLLECTION_NAMES } from '../../domain/recordSchemas';
 import { BackupError } from './BackupError';
+import { assertBackupPrefix } from './filePrefix';
 import { assertIntegrity } from './integrity';
 import { assertFileSize, assertRecordCount } from './limits';
-import { assertBackupPrefix, parseEntryLine, parseHeaderLine } from './parseLines';
+import { parseEntryLine, parseHeaderLine } from './parseLines';
 import { readLines, readTextPrefix } from './readLines';
 
 /**

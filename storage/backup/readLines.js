@@ -13,6 +13,12 @@ function decodeBytes(decoder, bytes) {
   }
 }
 
+/** Splits at LF, CRLF or CR. `previousText` completes a CRLF that two reads divide. */
+function splitLines(text, previousText) {
+  const startIndex = previousText.endsWith('\r') && text.startsWith('\n') ? 1 : 0;
+  return text.slice(startIndex).replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
+}
+
 /** Returns the start of the file as text, replacing bytes that are not UTF-8. */
 export async function readTextPrefix(file) {
   const reader = file.openReader();
@@ -28,13 +34,16 @@ export async function readTextPrefix(file) {
 export async function readLines(file, { onLine, onProgress }) {
   const reader = file.openReader();
   const decoder = new TextDecoder('utf-8', { fatal: true });
+  let previousText = '';
   let partialLine = '';
   let lineNumber = 1;
   let readByteCount = 0;
   try {
     let bytes = await reader.readBytes(READ_BYTE_COUNT);
     while (bytes.length > 0) {
-      const lines = decodeBytes(decoder, bytes).split('\n');
+      const decodedText = decodeBytes(decoder, bytes);
+      const lines = splitLines(decodedText, previousText);
+      previousText = decodedText;
       lines[0] = partialLine + lines[0];
       assertLineLength(lines[0].length);
       partialLine = lines.pop();
