@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { buildActiveCraving, buildSecondTarget, buildTarget } from '../../test/builders';
 import { createTestDependencies, readStoredState } from '../../test/fakeServices';
 import { truncateChunk } from '../../test/faults';
-import { launchApp, renderApp } from '../../test/renderApp';
+import { launchApp, renderApp, restartApp } from '../../test/renderApp';
 import { openLink, pressButton, pressControl, typeText } from '../../test/userActions';
 
 const TARGETS = [buildTarget(), buildSecondTarget()];
 const CAKE_LINK = 'sugartide://craving?targetId=cake';
+const REASON_DRAFT = { href: '/reasons/new', values: { photoPath: null, caption: 'Summer hike' } };
 
 describe('snapshot', () => {
   test('is written at startup', async () => {
@@ -101,6 +102,20 @@ describe('"Craving now" link', () => {
     expect(
       screen.getAllByLabelText('50 seconds left', { includeHiddenElements: true }),
     ).toHaveLength(1);
+  });
+
+  test('keeps a stored photo form from covering the timer', async () => {
+    await renderApp({ targets: TARGETS, photoDraft: REASON_DRAFT }, CAKE_LINK);
+
+    expect(screen.getByLabelText('90 seconds left')).toBeVisible();
+  });
+
+  test('leaves a stored photo form for the next launch', async () => {
+    const services = await renderApp({ targets: TARGETS, photoDraft: REASON_DRAFT }, CAKE_LINK);
+
+    await restartApp(services);
+
+    expect(screen.getByDisplayValue('Summer hike')).toBeVisible();
   });
 
   test('starts a new timer over the previous craving’s celebration', async () => {

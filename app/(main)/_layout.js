@@ -1,5 +1,4 @@
 import { Stack } from 'expo-router';
-import { useLaunchResume } from '../../hooks/useLaunchResume';
 
 // Puts Home behind a screen that a link opens.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -19,7 +18,6 @@ const MODAL_ROUTE_NAMES = [
 ];
 
 export default function MainStack() {
-  useLaunchResume();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -5,8 +5,10 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
 import { TabBar } from '../../../components/navigation/TabBar';
+import { useLaunchResume } from '../../../hooks/useLaunchResume';
 
 export default function TabsLayout() {
+  useLaunchResume();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: 'Home', tabBarIcon: House }} />
