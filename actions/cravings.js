@@ -5,21 +5,10 @@ import { parseInput } from '../domain/validation';
 import { createTimestamp } from '../utils/timestamps';
 
 /** Does nothing while another craving is active. */
-export function startCraving({ store, services }, targetId) {
-  const startedAt = createTimestamp(Date.now());
+export function saveActiveCraving({ store }, newCraving) {
   return store.commitChanges(({ activeCraving, targets }) => {
-    if (activeCraving) {
-      return {};
-    }
-    return {
-      activeCraving: {
-        id: services.createId(),
-        targetId: requireById(targets, targetId).id,
-        startedAt,
-        roundStartedAt: startedAt,
-        roundCount: 1,
-      },
-    };
+    requireById(targets, newCraving.targetId);
+    return activeCraving ? {} : { activeCraving: newCraving };
   });
 }
 

@@ -6,8 +6,14 @@ import {
 } from '../constants/cravings';
 import { SECOND_MS } from '../constants/time';
 import { clampNumber } from '../utils/clampNumber';
+import { createTimestamp } from '../utils/timestamps';
 import { findById } from './records';
 import { getActiveTargets } from './targets';
+
+export function createActiveCraving(id, targetId, nowMs) {
+  const startedAt = createTimestamp(nowMs);
+  return { id, targetId, startedAt, roundStartedAt: startedAt, roundCount: 1 };
+}
 
 /**
  * Derives the timer from the stored start, so that it continues across backgrounding and restarts.

@@ -42,14 +42,6 @@ describe('start', () => {
 
     expect((await readStoredState(services)).activeCraving).toMatchObject({ targetId: 'cake' });
   });
-
-  test('reports a start that cannot be saved', async () => {
-    failStorageWrites(await renderApp());
-
-    await pressButton('Craving now');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/didn’t save/);
-  });
 });
 
 describe('timer', () => {

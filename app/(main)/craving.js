@@ -10,12 +10,9 @@ function CravingStep() {
     return <Redirect href={`/cravings/${session.finishedCravingId}/outcome`} />;
   }
   if (session.activeCraving) {
-    return <CravingTimer activeCraving={session.activeCraving} />;
+    return <CravingTimer session={session} />;
   }
-  if (session.isStarting) {
-    return null;
-  }
-  return <CravingTargetChoice startError={session.startError} onSelect={session.selectTarget} />;
+  return session.hasTarget ? null : <CravingTargetChoice onSelect={session.startCraving} />;
 }
 
 export default function CravingRoute() {

@@ -3,11 +3,10 @@ import { formatTargetTitle, getActiveTargets } from '../../domain/targets';
 import { NavigationBar } from '../navigation/NavigationBar';
 import { NoTargetsPanel } from '../targets/NoTargetsPanel';
 import { Button } from '../ui/Button';
-import { SaveErrorText } from '../ui/ErrorText';
 import { ScreenBody } from '../ui/Screen';
 import { StyledText } from '../ui/StyledText';
 
-export function CravingTargetChoice({ startError, onSelect }) {
+export function CravingTargetChoice({ onSelect }) {
   const activeTargets = getActiveTargets(useStoredValue('targets'));
   return (
     <>
@@ -20,7 +19,6 @@ export function CravingTargetChoice({ startError, onSelect }) {
             What are you craving?
           </StyledText>
         )}
-        {startError && <SaveErrorText />}
         {activeTargets.map((target) => (
           <Button
             key={target.id}

@@ -17,8 +17,10 @@ import { BreathingRing } from './BreathingRing';
 import { CravingAnswers } from './CravingAnswers';
 import { CravingExitGuard } from './CravingExitGuard';
 import { CravingQuestion } from './CravingQuestion';
+import { UnsavedCravingNotice } from './UnsavedCravingNotice';
 
-export function CravingTimer({ activeCraving }) {
+/** `session` is the result of useCravingSession. */
+export function CravingTimer({ session: { activeCraving, isStored, startError, retrySave } }) {
   const target = useRecord('targets', activeCraving.targetId);
   const { settings, changeSettings, saveError } = useSettings();
   const nowMs = useCurrentTime(SECOND_MS, Date.parse(activeCraving.roundStartedAt));
@@ -49,14 +51,15 @@ export function CravingTimer({ activeCraving }) {
         <ReasonCarousel />
       </ScreenBody>
       <ScreenFooter>
-        {canAnswer && (
+        {startError && <UnsavedCravingNotice onRetry={retrySave} />}
+        {isStored && canAnswer && (
           <CravingAnswers activeCraving={activeCraving} isRoundComplete={isRoundComplete} />
         )}
         <StyledText variant="caption" color="muted" isCentered>
           Shaky or sweaty, or have diabetes?{'\n'}Don’t wait out low blood sugar. Treat it.
         </StyledText>
       </ScreenFooter>
-      <CravingExitGuard />
+      {isStored && <CravingExitGuard />}
     </>
   );
 }
