@@ -5,6 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { describeTimePattern } from '../../domain/patternText';
 import { formatPercent } from '../../utils/numberText';
 import { Card } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { IconText } from '../ui/IconText';
 import { MetricGrid } from '../ui/MetricGrid';
 import { CountsCard } from './CountsCard';
@@ -45,14 +46,16 @@ export function CravingPatterns({ summary }) {
         <HourChart hourCounts={hourCounts} timePatterns={timePatterns} />
       </Card>
       <CountsCard title="Feelings" entries={summary.feelingCounts} />
-      <CountsCard title="Places" entries={summary.placeCounts} />
-      <CountsCard
-        title="How they ended"
-        entries={Object.entries(OUTCOME_LABELS).map(([outcome, label]) => ({
-          label,
-          count: outcomeCounts[outcome],
-        }))}
-      />
+      <DeferredContent>
+        <CountsCard title="Places" entries={summary.placeCounts} />
+        <CountsCard
+          title="How they ended"
+          entries={Object.entries(OUTCOME_LABELS).map(([outcome, label]) => ({
+            label,
+            count: outcomeCounts[outcome],
+          }))}
+        />
+      </DeferredContent>
     </>
   );
 }

@@ -14,6 +14,7 @@ import { SlipRow } from '../slips/SlipRow';
 import { UndoSlipNotice } from '../slips/UndoSlipNotice';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { DeferredContent } from '../ui/DeferredContent';
 import { GroupHeading } from '../ui/GroupHeading';
 import { RoundButton } from '../ui/RoundButton';
 import { Screen, ScreenFooter } from '../ui/Screen';
@@ -50,7 +51,9 @@ export function TargetDetail({ target }) {
             <TargetSummary target={target} />
             <MonthCalendar target={target} targetSlips={slips} />
             <TargetOptions target={target} />
-            <SkipList target={target} />
+            <DeferredContent>
+              <SkipList target={target} />
+            </DeferredContent>
             <GroupHeading>Slips</GroupHeading>
             {slips.length === 0 && (
               <StyledText color="muted">

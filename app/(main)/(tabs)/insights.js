@@ -3,6 +3,7 @@ import { CravingPatterns } from '../../../components/insights/CravingPatterns';
 import { WeeklyTrendCard } from '../../../components/insights/WeeklyTrendCard';
 import { listTargetOptions } from '../../../components/targets/TargetField';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { DeferredContent } from '../../../components/ui/DeferredContent';
 import { MessagePanel } from '../../../components/ui/MessagePanel';
 import { Screen, ScreenBody } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
@@ -55,7 +56,9 @@ export default function InsightsRoute() {
             }
           />
         )}
-        <WeeklyTrendCard key={targetId} targetId={targetId} />
+        <DeferredContent>
+          <WeeklyTrendCard key={targetId} targetId={targetId} />
+        </DeferredContent>
       </ScreenBody>
     </Screen>
   );
