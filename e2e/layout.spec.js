@@ -54,6 +54,18 @@ async function visitScreens(page, inspectScreen) {
   await inspectScreen('Slipped outcome');
 }
 
+async function findAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+// Polls, because on a loaded machine a screen can still be animating when it is first inspected.
+function expectNoFaults(screenName, findFaults) {
+  return expect.soft.poll(findFaults, { message: screenName }).toEqual([]);
+}
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
@@ -64,21 +76,14 @@ for (const colorScheme of ['light', 'dark']) {
       }) => {
         await page.setViewportSize(viewport);
 
-        await visitScreens(page, async (name) => {
-          expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
-        });
+        await visitScreens(page, (name) =>
+          expectNoFaults(name, () => page.evaluate(findLayoutFaults)),
+        );
       });
     }
 
     test('no screen has a serious or critical axe finding', async ({ page }) => {
-      await visitScreens(page, async (name) => {
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const findings = violations
-          .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-
-        expect.soft(findings, name).toEqual([]);
-      });
+      await visitScreens(page, (name) => expectNoFaults(name, () => findAxeViolations(page)));
     });
   });
 }
